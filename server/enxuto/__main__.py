@@ -1,0 +1,17 @@
+"""The command line interface: `python -m enxuto COMMAND`."""
+
+import logging
+
+import typer
+
+cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
+
+
+@cli.callback(help="Jobs and tools of the Enxuto server.")
+def configure_logging() -> None:
+    logging.basicConfig(level=logging.WARNING, format="%(asctime)s %(levelname)s %(message)s")
+    logging.getLogger("enxuto").setLevel(logging.INFO)
+
+
+if __name__ == "__main__":
+    cli()

@@ -1,0 +1,33 @@
+"""FastAPI dependencies that all routers share."""
+
+from collections.abc import Iterator
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy.orm import Session
+
+from enxuto.database import SessionFactory
+from enxuto.settings import Settings
+
+
+async def get_settings(request: Request) -> Settings:
+    settings: Settings = request.app.state.settings
+    return settings
+
+
+async def get_session_factory(request: Request) -> SessionFactory:
+    session_factory: SessionFactory = request.app.state.session_factory
+    return session_factory
+
+
+SettingsDependency = Annotated[Settings, Depends(get_settings)]
+SessionFactoryDependency = Annotated[SessionFactory, Depends(get_session_factory)]
+
+
+def open_session(session_factory: SessionFactoryDependency) -> Iterator[Session]:
+    """Yield the request's session. Services commit; uncommitted changes are rolled back."""
+    with session_factory() as session:
+        yield session
+
+
+SessionDependency = Annotated[Session, Depends(open_session, scope="function")]

@@ -1,0 +1,110 @@
+"""The exception hierarchy and its mapping to the API's single error shape."""
+
+from collections.abc import Mapping
+from enum import StrEnum
+from http import HTTPStatus
+from typing import Any, ClassVar
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic import Field
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from enxuto.schemas import Schema
+
+
+class ErrorCode(StrEnum):
+    INVALID_REQUEST = "invalid_request"
+    NOT_FOUND = "not_found"
+    SERVICE_UNAVAILABLE = "service_unavailable"
+    INTERNAL_ERROR = "internal_error"
+
+
+class ErrorResponse(Schema):
+    code: ErrorCode
+    message: str
+    fields: list[str] = Field(description="Names of the request fields that caused the error.")
+
+
+class ApiError(Exception):
+    status_code: ClassVar[int] = HTTPStatus.INTERNAL_SERVER_ERROR
+    code: ClassVar[ErrorCode] = ErrorCode.INTERNAL_ERROR
+
+    def __init__(
+        self, message: str, *, field: str | None = None, headers: Mapping[str, str] | None = None
+    ) -> None:
+        super().__init__(message)
+        self.fields = [field] if field else []
+        self.headers = headers
+
+
+class InvalidRequestError(ApiError):
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = ErrorCode.INVALID_REQUEST
+
+
+class NotFoundError(ApiError):
+    status_code = HTTPStatus.NOT_FOUND
+    code = ErrorCode.NOT_FOUND
+
+
+def describe_errors(*error_classes: type[ApiError]) -> dict[int | str, dict[str, Any]]:
+    """Build a route's `responses` argument, which declares its errors in the OpenAPI file."""
+    return {
+        int(error_class.status_code): {"model": ErrorResponse, "description": error_class.code}
+        for error_class in error_classes
+    }
+
+
+def create_error_response(
+    status_code: int,
+    code: ErrorCode,
+    message: str,
+    fields: list[str] | None = None,
+    headers: Mapping[str, str] | None = None,
+) -> JSONResponse:
+    body = ErrorResponse(code=code, message=message, fields=fields or [])
+    return JSONResponse(body.model_dump(), status_code, headers)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        return create_error_response(
+            error.status_code, error.code, str(error), error.fields, error.headers
+        )
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+        messages_by_field = {
+            [part for part in issue["loc"] if isinstance(part, str)][-1]: issue["msg"]
+            for issue in error.errors()
+        }
+        return create_error_response(
+            HTTPStatus.UNPROCESSABLE_ENTITY,
+            ErrorCode.INVALID_REQUEST,
+            "; ".join(f"{field}: {message}" for field, message in messages_by_field.items()),
+            list(messages_by_field),
+        )
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        is_not_found = error.status_code == HTTPStatus.NOT_FOUND
+        code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.INVALID_REQUEST
+        return create_error_response(error.status_code, code, error.detail, headers=error.headers)
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(_: Request, __: Exception) -> JSONResponse:
+        return create_error_response(
+            HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable"
+        )
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+        return create_error_response(
+            HTTPStatus.INTERNAL_SERVER_ERROR, ErrorCode.INTERNAL_ERROR, "internal server error"
+        )

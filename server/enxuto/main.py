@@ -1,0 +1,46 @@
+"""The ASGI application factory."""
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from enxuto import health
+from enxuto.database import create_database_engine, create_session_factory
+from enxuto.errors import InvalidRequestError, describe_errors, register_error_handlers
+from enxuto.estimates import routes as estimate_routes
+from enxuto.settings import Settings, load_settings
+from enxuto.spots import routes as spot_routes
+
+ROUTERS = [
+    health.router,
+    spot_routes.router,
+    estimate_routes.router,
+]
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+def build_api() -> FastAPI:
+    """Assemble routes and middleware. The caller sets `settings` and `session_factory` in state."""
+    app = FastAPI(
+        title="Enxuto API",
+        version="1.0.0",
+        generate_unique_id_function=get_operation_id,
+        responses=describe_errors(InvalidRequestError),
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app() -> FastAPI:
+    settings = load_settings(Settings)
+    app = build_api()
+    app.state.settings = settings
+    app.state.session_factory = create_session_factory(
+        create_database_engine(settings.database_url)
+    )
+    return app

@@ -1,0 +1,34 @@
+from datetime import UTC, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ForeignKey, Index, Text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from enxuto.database import Base
+from enxuto.enums import GroundState
+
+
+class ReportTag(StrEnum):
+    WIND = "wind"
+    LEAVES = "leaves"
+    CROWDED = "crowded"
+    WET_PATCHES = "wetPatches"
+    SAND = "sand"
+    CLOSED = "closed"
+
+
+class Report(Base):
+    __tablename__ = "reports"
+    __table_args__ = (Index("ix_reports_spot_id_observed_at", "spot_id", "observed_at", "id"),)
+
+    # The app generates the id, which makes a repeated upload idempotent.
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    spot_id: Mapped[UUID] = mapped_column(ForeignKey("spots.id", ondelete="CASCADE"))
+    state: Mapped[GroundState]
+    tags: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    note: Mapped[str | None]
+    note_lang: Mapped[str]
+    device_hash: Mapped[str | None]
+    observed_at: Mapped[datetime] = mapped_column(index=True)
+    created_at: Mapped[datetime] = mapped_column(default=lambda: datetime.now(UTC))
