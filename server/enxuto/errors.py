@@ -18,6 +18,7 @@ from enxuto.schemas import Schema
 
 class ErrorCode(StrEnum):
     INVALID_REQUEST = "invalid_request"
+    UNAUTHORIZED = "unauthorized"
     NOT_FOUND = "not_found"
     SERVICE_UNAVAILABLE = "service_unavailable"
     INTERNAL_ERROR = "internal_error"
@@ -44,6 +45,11 @@ class ApiError(Exception):
 class InvalidRequestError(ApiError):
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
     code = ErrorCode.INVALID_REQUEST
+
+
+class UnauthorizedError(ApiError):
+    status_code = HTTPStatus.UNAUTHORIZED
+    code = ErrorCode.UNAUTHORIZED
 
 
 class NotFoundError(ApiError):

@@ -5,6 +5,7 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from enxuto import health
+from enxuto.admin import routes as admin_routes
 from enxuto.database import create_database_engine, create_session_factory
 from enxuto.errors import InvalidRequestError, describe_errors, register_error_handlers
 from enxuto.estimates import routes as estimate_routes
@@ -14,6 +15,7 @@ from enxuto.spots import routes as spot_routes
 ROUTERS = [
     health.router,
     spot_routes.router,
+    admin_routes.router,
     estimate_routes.router,
 ]
 

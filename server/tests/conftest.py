@@ -74,6 +74,13 @@ def client(app):
         yield client
 
 
+@pytest.fixture
+def admin_client(app, settings):
+    headers = {"Authorization": f"Bearer {settings.admin_secret.get_secret_value()}"}
+    with TestClient(app, headers=headers) as client:
+        yield client
+
+
 @pytest.fixture(scope="session")
 def recordings_directory():
     if not os.environ.get("RECORDINGS_DIRECTORY"):
