@@ -1,6 +1,8 @@
 """The exception hierarchy and its mapping to the API's single error shape."""
 
+import math
 from collections.abc import Mapping
+from datetime import timedelta
 from enum import StrEnum
 from http import HTTPStatus
 from typing import Any, ClassVar
@@ -20,8 +22,21 @@ class ErrorCode(StrEnum):
     INVALID_REQUEST = "invalid_request"
     UNAUTHORIZED = "unauthorized"
     NOT_FOUND = "not_found"
+    SPOT_NOT_FOUND = "spot_not_found"
+    BODY_TOO_LARGE = "body_too_large"
+    RATE_LIMITED = "rate_limited"
+    REPORT_TOO_SOON = "report_too_soon"
+    REPORT_TOO_OLD = "report_too_old"
+    PHOTO_REJECTED = "photo_rejected"
+    PHOTO_EXPIRED = "photo_expired"
     SERVICE_UNAVAILABLE = "service_unavailable"
     INTERNAL_ERROR = "internal_error"
+
+
+ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
+    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.BODY_TOO_LARGE,
+}
 
 
 class ErrorResponse(Schema):
@@ -57,11 +72,49 @@ class NotFoundError(ApiError):
     code = ErrorCode.NOT_FOUND
 
 
+class SpotNotFoundError(NotFoundError):
+    code = ErrorCode.SPOT_NOT_FOUND
+
+
+class BodyTooLargeError(ApiError):
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = ErrorCode.BODY_TOO_LARGE
+
+
+class RateLimitedError(ApiError):
+    status_code = HTTPStatus.TOO_MANY_REQUESTS
+    code = ErrorCode.RATE_LIMITED
+
+    def __init__(self, message: str, *, retry_after: timedelta) -> None:
+        retry_after_seconds = max(1, math.ceil(retry_after.total_seconds()))
+        super().__init__(message, headers={"Retry-After": str(retry_after_seconds)})
+
+
+class ReportTooSoonError(RateLimitedError):
+    code = ErrorCode.REPORT_TOO_SOON
+
+
+class ReportTooOldError(InvalidRequestError):
+    code = ErrorCode.REPORT_TOO_OLD
+
+
+class PhotoRejectedError(InvalidRequestError):
+    code = ErrorCode.PHOTO_REJECTED
+
+
+class PhotoExpiredError(ApiError):
+    status_code = HTTPStatus.GONE
+    code = ErrorCode.PHOTO_EXPIRED
+
+
 def describe_errors(*error_classes: type[ApiError]) -> dict[int | str, dict[str, Any]]:
     """Build a route's `responses` argument, which declares its errors in the OpenAPI file."""
+    codes_by_status: dict[int, list[str]] = {}
+    for error_class in error_classes:
+        codes_by_status.setdefault(int(error_class.status_code), []).append(error_class.code)
     return {
-        int(error_class.status_code): {"model": ErrorResponse, "description": error_class.code}
-        for error_class in error_classes
+        status_code: {"model": ErrorResponse, "description": ", ".join(codes)}
+        for status_code, codes in codes_by_status.items()
     }
 
 
@@ -76,12 +129,16 @@ def create_error_response(
     return JSONResponse(body.model_dump(), status_code, headers)
 
 
+def render_api_error(error: ApiError) -> JSONResponse:
+    return create_error_response(
+        error.status_code, error.code, str(error), error.fields, error.headers
+    )
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
-        return create_error_response(
-            error.status_code, error.code, str(error), error.fields, error.headers
-        )
+        return render_api_error(error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
@@ -98,8 +155,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        is_not_found = error.status_code == HTTPStatus.NOT_FOUND
-        code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.INVALID_REQUEST
+        code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return create_error_response(error.status_code, code, error.detail, headers=error.headers)
 
     @app.exception_handler(OperationalError)

@@ -9,6 +9,9 @@ from enxuto.admin import routes as admin_routes
 from enxuto.database import create_database_engine, create_session_factory
 from enxuto.errors import InvalidRequestError, describe_errors, register_error_handlers
 from enxuto.estimates import routes as estimate_routes
+from enxuto.guards.access_log import install_access_log_filter
+from enxuto.guards.body_limit import BodyLimitMiddleware
+from enxuto.guards.rate_limit import WriteRateLimitMiddleware
 from enxuto.settings import Settings, load_settings
 from enxuto.spots import routes as spot_routes
 
@@ -33,6 +36,8 @@ def build_api() -> FastAPI:
         responses=describe_errors(InvalidRequestError),
     )
     register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={})
+    app.add_middleware(WriteRateLimitMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app
@@ -40,6 +45,7 @@ def build_api() -> FastAPI:
 
 def create_app() -> FastAPI:
     settings = load_settings(Settings)
+    install_access_log_filter()
     app = build_api()
     app.state.settings = settings
     app.state.session_factory = create_session_factory(

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from enxuto.errors import NotFoundError
+from enxuto.errors import SpotNotFoundError
 from enxuto.spots.models import Spot, SpotStatus
 
 
@@ -16,5 +16,5 @@ def list_active_spots(session: Session) -> Sequence[Spot]:
 def get_active_spot(session: Session, spot_id: UUID) -> Spot:
     spot = session.get(Spot, spot_id)
     if spot is None or spot.status != SpotStatus.ACTIVE:
-        raise NotFoundError(f"spotId {spot_id} is not an active spot", field="spotId")
+        raise SpotNotFoundError(f"spotId {spot_id} is not an active spot", field="spotId")
     return spot
