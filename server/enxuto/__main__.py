@@ -4,7 +4,10 @@ import logging
 
 import typer
 
+from enxuto.spots.command import run_spot_import
+
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
+cli.command("import-spots")(run_spot_import)
 
 
 @cli.callback(help="Jobs and tools of the Enxuto server.")

@@ -79,13 +79,13 @@ def read_text(path: Path) -> str:
         raise CsvError(f"cannot read {path}: {error.strerror}") from None
 
 
-def normalize_label(label: str) -> str:
+def normalise_label(label: str) -> str:
     return re.sub(r"[\W_]", "", label).casefold()
 
 
 def count_known_columns(cells: list[str], row_model: type[BaseModel]) -> int:
-    labels = {normalize_label(cell) for cell in cells}
-    return sum(normalize_label(column) in labels for column in row_model.model_fields)
+    labels = {normalise_label(cell) for cell in cells}
+    return sum(normalise_label(column) in labels for column in row_model.model_fields)
 
 
 def count_header_matches(text: str, delimiter: str, row_model: type[BaseModel]) -> int:
@@ -108,10 +108,10 @@ def split_rows(text: str, delimiter: str) -> dict[int, list[str]]:
 def find_column_indexes(
     header_number: int, header: list[str], row_model: type[BaseModel]
 ) -> dict[str, int]:
-    labels = [normalize_label(cell) for cell in header]
+    labels = [normalise_label(cell) for cell in header]
     column_indexes, missing_columns = {}, []
     for column, field in row_model.model_fields.items():
-        label = normalize_label(column)
+        label = normalise_label(column)
         if labels.count(label) > 1:
             raise CsvError(format_cell_error(header_number, column, "the header is repeated"))
         if label in labels:
@@ -136,8 +136,8 @@ def convert_cell(cell: str, annotation: object) -> str:
         if cell_type is float or float in get_args(cell_type):
             return cell.replace(",", ".").replace("\N{MINUS SIGN}", "-")
         if isinstance(cell_type, type) and issubclass(cell_type, StrEnum):
-            members = {normalize_label(member): member.value for member in cell_type}
-            return members.get(normalize_label(cell), cell)
+            members = {normalise_label(member): member.value for member in cell_type}
+            return members.get(normalise_label(cell), cell)
     return cell
 
 

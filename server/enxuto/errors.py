@@ -29,6 +29,7 @@ class ErrorCode(StrEnum):
     REPORT_TOO_OLD = "report_too_old"
     PHOTO_REJECTED = "photo_rejected"
     PHOTO_EXPIRED = "photo_expired"
+    SUGGESTION_ALREADY_REVIEWED = "suggestion_already_reviewed"
     SERVICE_UNAVAILABLE = "service_unavailable"
     INTERNAL_ERROR = "internal_error"
 
@@ -105,6 +106,11 @@ class PhotoRejectedError(InvalidRequestError):
 class PhotoExpiredError(ApiError):
     status_code = HTTPStatus.GONE
     code = ErrorCode.PHOTO_EXPIRED
+
+
+class SuggestionAlreadyReviewedError(ApiError):
+    status_code = HTTPStatus.CONFLICT
+    code = ErrorCode.SUGGESTION_ALREADY_REVIEWED
 
 
 def describe_errors(*error_classes: type[ApiError]) -> dict[int | str, dict[str, Any]]:

@@ -6,6 +6,7 @@ from pydantic.alias_generators import to_camel
 
 from enxuto import health
 from enxuto.admin import routes as admin_routes
+from enxuto.admin.guard import create_admin_failure_limiter
 from enxuto.database import create_database_engine, create_session_factory
 from enxuto.errors import InvalidRequestError, describe_errors, register_error_handlers
 from enxuto.estimates import routes as estimate_routes
@@ -14,10 +15,15 @@ from enxuto.guards.body_limit import BodyLimitMiddleware
 from enxuto.guards.rate_limit import WriteRateLimitMiddleware
 from enxuto.settings import Settings, load_settings
 from enxuto.spots import routes as spot_routes
+from enxuto.suggestions import routes as suggestion_routes
+from enxuto.suggestions.submission import create_suggestion_limiter
 
 ROUTERS = [
     health.router,
     spot_routes.router,
+    spot_routes.admin_router,
+    suggestion_routes.router,
+    suggestion_routes.admin_router,
     admin_routes.router,
     estimate_routes.router,
 ]
@@ -35,6 +41,8 @@ def build_api() -> FastAPI:
         generate_unique_id_function=get_operation_id,
         responses=describe_errors(InvalidRequestError),
     )
+    app.state.admin_failure_limiter = create_admin_failure_limiter()
+    app.state.suggestion_limiter = create_suggestion_limiter()
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={})
     app.add_middleware(WriteRateLimitMiddleware)

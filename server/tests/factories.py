@@ -6,6 +6,7 @@ from uuid import uuid4
 from enxuto.enums import Cover, GroundState, Surface
 from enxuto.reports.models import Report
 from enxuto.spots.models import Area, Spot
+from enxuto.suggestions.models import Suggestion
 
 
 def create_spot(session, **overrides):
@@ -23,6 +24,22 @@ def create_spot(session, **overrides):
     session.add(spot)
     session.commit()
     return spot
+
+
+def create_suggestion(session, **overrides):
+    defaults = {
+        "id": uuid4(),
+        "name": "Curbs do Cais",
+        "lat": 38.7055,
+        "lon": -9.1445,
+        "surface": Surface.TILE,
+        "covered": Cover.NO,
+        "device_hash": uuid4().hex,
+    }
+    suggestion = Suggestion(**defaults | overrides)
+    session.add(suggestion)
+    session.commit()
+    return suggestion
 
 
 def create_report(session, spot, **overrides):

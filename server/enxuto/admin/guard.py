@@ -2,33 +2,49 @@
 
 import secrets
 from collections.abc import Callable, Coroutine
+from datetime import timedelta
 from typing import Any
 
 from fastapi import APIRouter, Request, Response, Security
 from fastapi.routing import APIRoute
 from fastapi.security import HTTPBearer
+from pydantic import SecretStr
 
 from enxuto.dependencies import get_settings
-from enxuto.errors import UnauthorizedError, describe_errors
+from enxuto.errors import RateLimitedError, UnauthorizedError, describe_errors
+from enxuto.guards.rate_limit import RateLimiter
+from enxuto.guards.scope import get_address_key
+
+MAX_FAILURES_PER_ADDRESS = 20
+FAILURE_WINDOW = timedelta(minutes=15)
 
 bearer_scheme = HTTPBearer(scheme_name="adminSecret", auto_error=False)
 
 
-async def has_admin_secret(request: Request) -> bool:
-    credentials = await bearer_scheme(request)
-    settings = await get_settings(request)
-    # Starlette decodes headers as Latin-1, so encoding them again restores the bytes sent.
-    return credentials is not None and secrets.compare_digest(
-        credentials.credentials.encode("latin-1"), settings.admin_secret.get_secret_value().encode()
-    )
+def create_admin_failure_limiter() -> RateLimiter:
+    return RateLimiter(MAX_FAILURES_PER_ADDRESS, FAILURE_WINDOW)
+
+
+def is_admin_secret(token: str, admin_secret: SecretStr) -> bool:
+    # Starlette decodes headers as Latin-1, so encoding `token` again restores the bytes sent.
+    return secrets.compare_digest(token.encode("latin-1"), admin_secret.get_secret_value().encode())
 
 
 async def authenticate_request(request: Request) -> None:
-    if not await has_admin_secret(request):
-        raise UnauthorizedError(
-            "Authorization must carry ADMIN_SECRET as a bearer token",
-            headers={"WWW-Authenticate": "Bearer"},
-        )
+    credentials = await bearer_scheme(request)
+    settings = await get_settings(request)
+    if credentials is not None:
+        failure_limiter: RateLimiter = request.app.state.admin_failure_limiter
+        address_key = get_address_key(request.scope)
+        # The limit precedes the comparison. Otherwise a throttled address could keep guessing.
+        failure_limiter.check_limit(address_key)
+        if is_admin_secret(credentials.credentials, settings.admin_secret):
+            return
+        failure_limiter.count_event(address_key)
+    raise UnauthorizedError(
+        "Authorization must carry ADMIN_SECRET as a bearer token",
+        headers={"WWW-Authenticate": "Bearer"},
+    )
 
 
 class AdminRoute(APIRoute):
@@ -39,7 +55,9 @@ class AdminRoute(APIRoute):
 
         async def handle_admin_request(request: Request) -> Response:
             await authenticate_request(request)
-            return await handle_request(request)
+            response = await handle_request(request)
+            response.headers["Cache-Control"] = "no-store"
+            return response
 
         return handle_admin_request
 
@@ -52,5 +70,5 @@ def create_admin_router() -> APIRouter:
         route_class=AdminRoute,
         # Declares the scheme in the OpenAPI document; AdminRoute enforces it.
         dependencies=[Security(bearer_scheme)],
-        responses=describe_errors(UnauthorizedError),
+        responses=describe_errors(UnauthorizedError, RateLimitedError),
     )

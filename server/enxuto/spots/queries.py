@@ -13,6 +13,10 @@ def list_active_spots(session: Session) -> Sequence[Spot]:
     return session.scalars(query).all()
 
 
+def list_all_spots(session: Session) -> Sequence[Spot]:
+    return session.scalars(select(Spot).order_by(Spot.name, Spot.id)).all()
+
+
 def get_active_spot(session: Session, spot_id: UUID) -> Spot:
     spot = session.get(Spot, spot_id)
     if spot is None or spot.status != SpotStatus.ACTIVE:

@@ -1,12 +1,48 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
+from fastapi import APIRouter, Path, Response, status
+
+from enxuto.admin.guard import create_admin_router
 from enxuto.dependencies import SessionDependency
-from enxuto.spots.queries import list_active_spots
-from enxuto.spots.schemas import SpotResponse
+from enxuto.errors import SpotNotFoundError, describe_errors
+from enxuto.spots import service
+from enxuto.spots.queries import list_active_spots, list_all_spots
+from enxuto.spots.schemas import SpotCreateRequest, SpotResponse, SpotUpdateRequest
 
 router = APIRouter(tags=["spots"])
+admin_router = create_admin_router()
 
 
 @router.get("/spots")
 def list_spots(session: SessionDependency) -> list[SpotResponse]:
     return [SpotResponse.model_validate(spot) for spot in list_active_spots(session)]
+
+
+@admin_router.get("/spots")
+def list_admin_spots(session: SessionDependency) -> list[SpotResponse]:
+    """List every spot by name, including hidden ones."""
+    return [SpotResponse.model_validate(spot) for spot in list_all_spots(session)]
+
+
+@admin_router.post(
+    "/spots",
+    status_code=status.HTTP_201_CREATED,
+    responses={status.HTTP_200_OK: {"model": SpotResponse, "description": "Repeated id"}},
+)
+def create_spot(
+    body: SpotCreateRequest, response: Response, session: SessionDependency
+) -> SpotResponse:
+    """Create an active spot. A repeated `id` updates that spot's fields."""
+    spot, is_new = service.create_spot(session, body)
+    if not is_new:
+        response.status_code = status.HTTP_200_OK
+    return SpotResponse.model_validate(spot)
+
+
+@admin_router.put("/spots/{id}", responses=describe_errors(SpotNotFoundError))
+def update_spot(
+    spot_id: Annotated[UUID, Path(alias="id")], body: SpotUpdateRequest, session: SessionDependency
+) -> SpotResponse:
+    """Edit a spot. The status `rejected` hides it and `active` restores it."""
+    return SpotResponse.model_validate(service.update_spot(session, spot_id, body))
