@@ -13,6 +13,7 @@ from enxuto.estimates import routes as estimate_routes
 from enxuto.guards.access_log import install_access_log_filter
 from enxuto.guards.body_limit import BodyLimitMiddleware
 from enxuto.guards.rate_limit import WriteRateLimitMiddleware
+from enxuto.radar import routes as radar_routes
 from enxuto.settings import Settings, load_settings
 from enxuto.spots import routes as spot_routes
 from enxuto.suggestions import routes as suggestion_routes
@@ -26,6 +27,7 @@ ROUTERS = [
     suggestion_routes.admin_router,
     admin_routes.router,
     estimate_routes.router,
+    radar_routes.router,
 ]
 
 

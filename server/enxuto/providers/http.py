@@ -22,6 +22,10 @@ class ProviderError(Exception):
     """A provider was unreachable or too slow, or sent an unusable response."""
 
 
+class ProviderConnectError(ProviderError):
+    """No connection was established, so the provider never received the request."""
+
+
 class ProviderStatusError(ProviderError):
     """A provider answered with a status other than 2xx."""
 
@@ -32,7 +36,7 @@ class ProviderStatusError(ProviderError):
 
 
 def parse_retry_after(header: str) -> timedelta:
-    """Return the delay of a Retry-After header in seconds, or zero for any other value."""
+    """Return the delay if `header` is a number of seconds, else zero."""
     seconds = float(header) if header.isdecimal() else 0
     return timedelta(seconds=min(seconds, MAX_RETRY_AFTER.total_seconds()))
 
@@ -90,6 +94,8 @@ def fetch_body(
         return asyncio.run(send_request())
     except TimeoutError as error:
         raise ProviderError(f"{path} timed out after {timeout_seconds:g} s") from error
+    except (httpx.ConnectError, httpx.ConnectTimeout) as error:
+        raise ProviderConnectError(f"{path} is unreachable: {error!r}") from error
     except httpx.HTTPError as error:
         raise ProviderError(f"{path} failed with {error!r}") from error
 

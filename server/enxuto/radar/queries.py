@@ -1,4 +1,4 @@
-"""Reads stored radar rain."""
+"""Reads stored radar rain and overlays."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -7,11 +7,12 @@ from datetime import datetime
 import numpy as np
 from numpy.typing import NDArray
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, defer
 
+from enxuto.errors import NotFoundError
 from enxuto.geography import REGION, Position
 from enxuto.radar.grid import FRAME_INTERVAL, GRID_WINDOW, decode_rate_grid
-from enxuto.radar.models import RadarFrame
+from enxuto.radar.models import RadarFrame, RadarOverlay
 from enxuto.radar.projection import locate_pixel
 from enxuto.weather.series import list_interval_ends
 
@@ -45,3 +46,15 @@ def load_radar_series(
     for time, rate_grid in session.execute(query):
         rates_mm_h[time_indices[time], is_in_region] = decode_rate_grid(rate_grid)[rows, columns]
     return RadarSeries(times, rates_mm_h)
+
+
+def list_overlays(session: Session, start: datetime) -> Sequence[RadarOverlay]:
+    query = select(RadarOverlay).where(RadarOverlay.time >= start).order_by(RadarOverlay.time)
+    return session.scalars(query.options(defer(RadarOverlay.png))).all()
+
+
+def get_overlay(session: Session, time: datetime) -> RadarOverlay:
+    overlay = session.get(RadarOverlay, time)
+    if overlay is None:
+        raise NotFoundError(f"no radar frame at {time.isoformat()}", field="timestamp")
+    return overlay

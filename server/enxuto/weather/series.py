@@ -21,6 +21,15 @@ ENSEMBLE_POINTS = (
     Position(38.55, -8.90),
 )
 
+# The lowest and highest physically plausible hourly value of each variable.
+VALID_RANGES = {
+    "precipitation_mm": (0.0, 200.0),
+    "temperature_c": (-30.0, 55.0),
+    "humidity_percent": (1.0, 100.0),
+    "wind_speed_m_s": (0.0, 75.0),
+    "radiation_w_m2": (0.0, 1200.0),
+}
+
 
 class WeatherVariables(NamedTuple):
     """Arrays of one shape, whose last axis is the hour."""

@@ -1,0 +1,50 @@
+"""Converts a frame's pixels to rain rates."""
+
+from io import BytesIO
+
+import numpy as np
+from numpy.lib.stride_tricks import sliding_window_view
+from numpy.typing import NDArray
+from PIL import Image
+
+from enxuto.providers.http import ProviderError
+from enxuto.radar.palette import convert_to_rates
+from enxuto.radar.projection import FRAME_HEIGHT, FRAME_WIDTH, PixelWindow
+
+MEDIAN_SIZE = 5
+
+
+class InvalidFrameError(ProviderError):
+    """One frame is absent or unusable; the provider's other frames may be valid."""
+
+
+def decode_frame(png: bytes) -> Image.Image:
+    try:
+        frame = Image.open(BytesIO(png), formats=["PNG"])
+        if frame.size != (FRAME_WIDTH, FRAME_HEIGHT):
+            raise InvalidFrameError(
+                f"frame size must be {(FRAME_WIDTH, FRAME_HEIGHT)}, got {frame.size}"
+            )
+        frame.load()
+    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+        raise InvalidFrameError(f"frame is not a valid PNG: {type(error).__name__}") from error
+    return frame
+
+
+def extract_rates(frame: Image.Image, window: PixelWindow) -> NDArray[np.float32]:
+    """Return mm/h for each pixel of `window`: the 5 x 5 median, without coastline pixels."""
+    margin = MEDIAN_SIZE // 2
+    box = (window.left - margin, window.top - margin, window.right + margin, window.bottom + margin)
+    rates_mm_h = convert_to_rates(np.asarray(frame.crop(box).convert("RGBA")))
+    neighbourhoods = sliding_window_view(rates_mm_h, (MEDIAN_SIZE, MEDIAN_SIZE))
+    return compute_valid_median(neighbourhoods.reshape(-1, MEDIAN_SIZE**2)).reshape(window.shape)
+
+
+def compute_valid_median(rows: NDArray[np.float32]) -> NDArray[np.float32]:
+    """Equal `np.nanmedian(rows, axis=1)`, which is far slower and warns about all-NaN rows."""
+    sorted_rows = np.sort(rows)  # NaN sorts last.
+    valid_counts = np.count_nonzero(~np.isnan(sorted_rows), axis=1)
+    row_indices = np.arange(len(rows))
+    lower = sorted_rows[row_indices, (valid_counts - 1) // 2]
+    upper = sorted_rows[row_indices, valid_counts // 2]
+    return np.asarray((lower + upper) / 2)
