@@ -13,7 +13,11 @@ from enxuto.estimates import routes as estimate_routes
 from enxuto.guards.access_log import install_access_log_filter
 from enxuto.guards.body_limit import BodyLimitMiddleware
 from enxuto.guards.rate_limit import WriteRateLimitMiddleware
+from enxuto.photos import routes as photo_routes
 from enxuto.radar import routes as radar_routes
+from enxuto.reports import admin_routes as report_admin_routes
+from enxuto.reports import routes as report_routes
+from enxuto.reports.schemas import MAX_REPORT_BODY_BYTES
 from enxuto.settings import Settings, load_settings
 from enxuto.spots import routes as spot_routes
 from enxuto.suggestions import routes as suggestion_routes
@@ -28,6 +32,10 @@ ROUTERS = [
     admin_routes.router,
     estimate_routes.router,
     radar_routes.router,
+    report_routes.upload_router,
+    report_routes.router,
+    report_admin_routes.router,
+    photo_routes.router,
 ]
 
 
@@ -46,7 +54,7 @@ def build_api() -> FastAPI:
     app.state.admin_failure_limiter = create_admin_failure_limiter()
     app.state.suggestion_limiter = create_suggestion_limiter()
     register_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={})
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/reports": MAX_REPORT_BODY_BYTES})
     app.add_middleware(WriteRateLimitMiddleware)
     for router in ROUTERS:
         app.include_router(router)

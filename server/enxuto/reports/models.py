@@ -1,12 +1,13 @@
 from datetime import UTC, datetime
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, ForeignKey, Index, Text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ARRAY, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from enxuto.database import Base
 from enxuto.enums import GroundState
+from enxuto.photos.models import Photo
 
 
 class ReportTag(StrEnum):
@@ -31,4 +32,18 @@ class Report(Base):
     note_lang: Mapped[str]
     device_hash: Mapped[str | None]
     observed_at: Mapped[datetime] = mapped_column(index=True)
+    created_at: Mapped[datetime] = mapped_column(default=lambda: datetime.now(UTC))
+
+    photos: Mapped[list[Photo]] = relationship(
+        order_by=Photo.position, lazy="raise", passive_deletes="all"
+    )
+
+
+class ReportFlag(Base):
+    __tablename__ = "report_flags"
+    __table_args__ = (UniqueConstraint("report_id", "device_hash"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    report_id: Mapped[UUID] = mapped_column(ForeignKey("reports.id", ondelete="CASCADE"))
+    device_hash: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=lambda: datetime.now(UTC))

@@ -1,0 +1,47 @@
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+from sqlalchemy import select
+from sqlalchemy.orm import InstrumentedAttribute, Session
+
+from enxuto.dependencies import SessionDependency
+from enxuto.errors import NotFoundError, PhotoExpiredError, describe_errors
+from enxuto.photos.models import Photo, PhotoFile
+
+JPEG_MEDIA_TYPE = "image/jpeg"
+
+router = APIRouter(
+    tags=["photos"],
+    default_response_class=Response,
+    responses={
+        200: {"content": {JPEG_MEDIA_TYPE: {}}},
+        **describe_errors(NotFoundError, PhotoExpiredError),
+    },
+)
+
+
+def create_jpeg_response(
+    session: Session, photo_id: UUID, jpeg_column: InstrumentedAttribute[bytes]
+) -> Response:
+    query = select(Photo.expires_at, jpeg_column).outerjoin(Photo.file).where(Photo.id == photo_id)
+    row = session.execute(query).one_or_none()
+    if row is None:
+        raise NotFoundError(f"photo {photo_id} does not exist", field="id")
+    expires_at, jpeg = row
+    time_to_expiry = expires_at - datetime.now(UTC)
+    if jpeg is None or time_to_expiry <= timedelta(0):
+        raise PhotoExpiredError(f"photo {photo_id} has expired", field="id")
+    # `private` keeps a photo that the curator deletes out of shared caches.
+    cache_control = f"private, max-age={int(time_to_expiry.total_seconds())}, must-revalidate"
+    return Response(jpeg, media_type=JPEG_MEDIA_TYPE, headers={"Cache-Control": cache_control})
+
+
+@router.get("/photos/{id}")
+def get_photo(id: UUID, session: SessionDependency) -> Response:
+    return create_jpeg_response(session, id, PhotoFile.jpeg)
+
+
+@router.get("/photos/{id}/thumbnail")
+def get_photo_thumbnail(id: UUID, session: SessionDependency) -> Response:
+    return create_jpeg_response(session, id, PhotoFile.thumbnail_jpeg)

@@ -1,0 +1,67 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Form, Query, Request, Response, status
+
+from enxuto import errors
+from enxuto.dependencies import SessionDependency
+from enxuto.guards.inputs import DeviceHashHeader
+from enxuto.reports.moderation import store_flag
+from enxuto.reports.queries import CURSOR_PATTERN, load_report, load_report_page
+from enxuto.reports.schemas import ReportForm, ReportPage, ReportResponse
+from enxuto.reports.submission import store_report
+from enxuto.reports.upload_route import UploadRoute
+from enxuto.spots.queries import get_active_spot
+from enxuto.translations.models import Language
+
+router = APIRouter(tags=["reports"])
+upload_router = APIRouter(tags=["reports"], route_class=UploadRoute)
+
+
+@upload_router.post(
+    "/reports",
+    status_code=status.HTTP_201_CREATED,
+    responses={
+        status.HTTP_200_OK: {"model": ReportResponse, "description": "`id` was already stored."},
+        **errors.describe_errors(
+            errors.SpotNotFoundError,
+            errors.BodyTooLargeError,
+            errors.InvalidRequestError,
+            errors.PhotoRejectedError,
+            errors.ReportTooOldError,
+            errors.ReportTooSoonError,
+            errors.RateLimitedError,
+        ),
+    },
+)
+def create_report(
+    form: Annotated[ReportForm, Form(media_type="multipart/form-data")],
+    device_hash: DeviceHashHeader,
+    request: Request,
+    response: Response,
+    session: SessionDependency,
+) -> ReportResponse:
+    if not store_report(session, form, device_hash, request.state.received_at):
+        response.status_code = status.HTTP_200_OK
+    return load_report(session, form.id)
+
+
+@router.get("/spots/{id}/reports", responses=errors.describe_errors(errors.SpotNotFoundError))
+def list_spot_reports(
+    id: UUID,
+    session: SessionDependency,
+    lang: Language | None = None,
+    cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
+) -> ReportPage:
+    """List a spot's reports, newest observation first. `cursor` is a page's `nextCursor`."""
+    return load_report_page(session, get_active_spot(session, id).id, lang, cursor)
+
+
+@router.post(
+    "/reports/{id}/flags",
+    status_code=status.HTTP_204_NO_CONTENT,
+    responses=errors.describe_errors(errors.NotFoundError, errors.RateLimitedError),
+)
+def flag_report(id: UUID, device_hash: DeviceHashHeader, session: SessionDependency) -> None:
+    """Queue a report for the curator. A device's repeated flag counts once."""
+    store_flag(session, id, device_hash)
