@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Query, Request, Response, status
+from fastapi import APIRouter, BackgroundTasks, Form, Query, Request, Response, status
 
 from enxuto import errors
 from enxuto.dependencies import SessionDependency
@@ -12,6 +12,7 @@ from enxuto.reports.schemas import ReportForm, ReportPage, ReportResponse
 from enxuto.reports.submission import store_report
 from enxuto.reports.upload_route import UploadRoute
 from enxuto.spots.queries import get_active_spot
+from enxuto.translations.background import translate_new_note
 from enxuto.translations.models import Language
 
 router = APIRouter(tags=["reports"])
@@ -39,10 +40,13 @@ def create_report(
     device_hash: DeviceHashHeader,
     request: Request,
     response: Response,
+    background_tasks: BackgroundTasks,
     session: SessionDependency,
 ) -> ReportResponse:
     if not store_report(session, form, device_hash, request.state.received_at):
         response.status_code = status.HTTP_200_OK
+    elif form.note:
+        background_tasks.add_task(translate_new_note, request.app, form.id)
     return load_report(session, form.id)
 
 
