@@ -54,8 +54,10 @@ def upgrade() -> None:
     op.create_table(
         "estimates",
         sa.Column("spot_id", sa.Uuid(), nullable=False),
-        sa.Column("computed_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("response_json", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Uuid(), nullable=False),
+        sa.Column("modelled_json", sa.Text(), nullable=False),
+        sa.Column("reported_json", sa.Text(), nullable=True),
+        sa.Column("report_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["spot_id"], ["spots.id"], name=op.f("fk_estimates_spot_id"), ondelete="CASCADE"
         ),

@@ -1,0 +1,59 @@
+"""The state of each spot now, from which its forecast starts."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import datetime
+from typing import Self
+
+import numpy as np
+
+from enxuto.drying.state import DRY_INDEX, GROUND_STATES, SurfaceState
+from enxuto.estimates.history import WeatherHistory
+from enxuto.estimates.last_rain import find_last_rain
+from enxuto.estimates.parameters import build_spot_parameters
+from enxuto.estimates.replay import replay_history, select_surface_state
+from enxuto.estimates.reported_state import ReportedState
+from enxuto.estimates.schemas import LastRain, SpotState
+from enxuto.spots.models import Spot
+
+# Indexed by the drying model's state index.
+SPOT_STATES = tuple(SpotState(state) for state in GROUND_STATES)
+
+
+@dataclass(frozen=True)
+class CurrentState:
+    spot: Spot
+    state: SpotState
+    surface_state: SurfaceState
+    last_rain: LastRain | None
+    reported: ReportedState | None = None
+
+    def apply_report(self, reported: ReportedState) -> Self:
+        state = SpotState(reported.report.state)
+        return replace(self, state=state, surface_state=reported.surface_state, reported=reported)
+
+
+def compute_modelled_states(
+    spots: Sequence[Spot], history: WeatherHistory, now: datetime
+) -> list[CurrentState]:
+    """Replay all of `history` from a dry surface, without reports."""
+    spot_indices = np.arange(len(spots))
+    offset = history.get_offset(now)
+    dry_state = SurfaceState.create_dry(len(spots))
+    parameters = build_spot_parameters(spots)
+    surface_state = replay_history(history, spot_indices, parameters, dry_state, 0.0, offset)
+    state_indices = surface_state.compute_state_indices()
+    is_known = np.where(
+        state_indices == DRY_INDEX,
+        history.has_enough_history(spot_indices, offset),
+        history.has_recent_source(spot_indices, offset),
+    )
+    return [
+        CurrentState(
+            spot=spot,
+            state=SPOT_STATES[state_indices[index]] if is_known[index] else SpotState.UNKNOWN,
+            surface_state=select_surface_state(surface_state, index),
+            last_rain=find_last_rain(history, index) if is_known[index] else None,
+        )
+        for index, spot in enumerate(spots)
+    ]

@@ -1,0 +1,80 @@
+"""Resolves fresh reports to at most one reported state for each spot."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import numpy as np
+
+from enxuto.drying.state import GROUND_STATES, SurfaceState
+from enxuto.estimates.conflicts import select_winning_report
+from enxuto.estimates.history import WeatherHistory
+from enxuto.estimates.parameters import build_spot_parameters
+from enxuto.estimates.replay import replay_history, select_surface_state
+from enxuto.radar.grid import FRAME_INTERVAL
+from enxuto.reports.models import Report, ReportTag
+from enxuto.spots.models import Spot
+from enxuto.weather.series import list_interval_ends
+
+REPORT_VALIDITY = timedelta(hours=2)
+
+
+@dataclass(frozen=True)
+class ReportedState:
+    report: Report
+    # The model's state now, replayed from the report's reset.
+    surface_state: SurfaceState
+    is_closed: bool
+
+    @property
+    def expires_at(self) -> datetime:
+        return self.report.observed_at + REPORT_VALIDITY
+
+
+def resolve_reports(
+    spots: Sequence[Spot], fresh_reports: Sequence[Report], history: WeatherHistory, now: datetime
+) -> dict[UUID, ReportedState]:
+    """Return the reported states by spot id. `fresh_reports` is ordered newest first."""
+    if not fresh_reports:
+        return {}
+    states_by_report = _replay_reports(spots, fresh_reports, history, now)
+    reports_by_spot_id = defaultdict(list)
+    for report in states_by_report:
+        reports_by_spot_id[report.spot_id].append(report)
+
+    reported_states = {}
+    for spot_id, reports in reports_by_spot_id.items():
+        winner = select_winning_report(reports)
+        is_closed = ReportTag.CLOSED in [*winner.tags, *reports[0].tags]
+        reported_states[spot_id] = ReportedState(winner, states_by_report[winner], is_closed)
+    return reported_states
+
+
+def _replay_reports(
+    spots: Sequence[Spot], reports: Sequence[Report], history: WeatherHistory, now: datetime
+) -> dict[Report, SurfaceState]:
+    """Return the current state that each report implies, omitting those superseded by rain."""
+    indices_by_spot_id = {spot.id: index for index, spot in enumerate(spots)}
+    spot_indices = np.array([indices_by_spot_id[report.spot_id] for report in reports])
+    parameters = build_spot_parameters([spots[index] for index in spot_indices])
+    state_indices = np.array([GROUND_STATES.index(report.state) for report in reports])
+    # Another host's clock can put an observation slightly after `now`.
+    offsets = np.array([history.get_offset(min(report.observed_at, now)) for report in reports])
+
+    dry_state = SurfaceState.create_dry(len(reports))
+    modelled_state = replay_history(history, spot_indices, parameters, dry_state, 0.0, offsets)
+    reset_state = modelled_state.reset_to_reports(state_indices, np.full(len(reports), True))
+
+    # Every slot since the report is checked, so it stays superseded after the ground dries again.
+    # From here on, arrays have shape (checkpoints, reports).
+    checkpoints = [*list_interval_ends(now - REPORT_VALIDITY, now, FRAME_INTERVAL), now]
+    end_offsets = np.maximum([[history.get_offset(time)] for time in checkpoints], offsets)
+    states = replay_history(history, spot_indices, parameters, reset_state, offsets, end_offsets)
+    rain_mm = np.diff(history.sum_rain_mm(spot_indices, offsets, end_offsets), axis=0, prepend=0)
+    is_superseded = ((rain_mm > 0) & (states.compute_state_indices() > state_indices)).any(axis=0)
+    return {
+        reports[index]: select_surface_state(states, -1, index)
+        for index in np.flatnonzero(~is_superseded).tolist()
+    }
