@@ -4,9 +4,11 @@ import logging
 
 import typer
 
+from enxuto import job_commands
 from enxuto.spots.command import run_spot_import
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
+cli.add_typer(job_commands.cli)
 cli.command("import-spots")(run_spot_import)
 
 

@@ -7,6 +7,7 @@ import numpy as np
 from enxuto.drying.inputs import FloatArray
 from enxuto.estimates.sources import WeatherSources
 from enxuto.estimates.stations import StationSelector, carry_forward, coalesce_arrays
+from enxuto.radar.clutter import CLUTTER_THRESHOLD_MM_H
 from enxuto.radar.grid import FRAME_INTERVAL
 from enxuto.weather.series import HOUR
 
@@ -15,7 +16,6 @@ SLOTS_PER_HOUR = HOUR // FRAME_INTERVAL
 NEAR_STATION_RADIUS_KM = 5.0
 FAR_STATION_RADIUS_KM = 15.0
 
-CLUTTER_THRESHOLD_MM_H = 0.5
 # Gauges log an isolated 0.1 mm on rainless days.
 MIN_CONFIRMING_RAIN_MM = 0.2
 # Stations lag by up to 95 minutes, so the latest reading is up to two hours before the current one.

@@ -1,22 +1,25 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Response, status
+from fastapi import APIRouter, Path, Request, Response, status
 
 from enxuto.admin.guard import create_admin_router
-from enxuto.dependencies import SessionDependency
+from enxuto.dependencies import SessionDependency, SessionFactoryDependency
 from enxuto.errors import SpotNotFoundError, describe_errors
+from enxuto.response_cache import ResponseCache
 from enxuto.spots import service
-from enxuto.spots.queries import list_active_spots, list_all_spots
+from enxuto.spots.queries import list_all_spots, load_spots_json, load_spots_version
 from enxuto.spots.schemas import SpotCreateRequest, SpotResponse, SpotUpdateRequest
 
 router = APIRouter(tags=["spots"])
 admin_router = create_admin_router()
+cache = ResponseCache()
 
 
-@router.get("/spots")
-def list_spots(session: SessionDependency) -> list[SpotResponse]:
-    return [SpotResponse.model_validate(spot) for spot in list_active_spots(session)]
+@router.get("/spots", response_model=list[SpotResponse])
+def list_spots(request: Request, session_factory: SessionFactoryDependency) -> Response:
+    body = cache.load_body(session_factory, load_spots_version, load_spots_json)
+    return body.create_response(request)
 
 
 @admin_router.get("/spots")

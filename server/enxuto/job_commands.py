@@ -1,0 +1,48 @@
+"""The commands that run the worker, or one of its jobs once."""
+
+import signal
+from threading import Event
+
+import typer
+
+from enxuto import worker
+from enxuto.database import SessionFactory, create_database_engine, create_session_factory
+from enxuto.settings import DatabaseSettings, Settings, load_settings
+
+cli = typer.Typer()
+
+
+def connect_to_database(settings: DatabaseSettings) -> SessionFactory:
+    return create_session_factory(create_database_engine(settings.database_url))
+
+
+@cli.command()
+def run_worker() -> None:
+    """Run all jobs on their schedule, until SIGINT or SIGTERM."""
+    settings = load_settings(Settings)
+    scheduler = worker.create_scheduler(connect_to_database(settings), settings)
+    stop_event = Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda *_: stop_event.set())
+    scheduler.start()
+    stop_event.wait()
+    scheduler.shutdown()
+
+
+@cli.command()
+def refresh_estimates() -> None:
+    """Fetch new weather and recompute every estimate."""
+    settings = load_settings(Settings)
+    worker.run_refresh_job(connect_to_database(settings), settings)
+
+
+@cli.command()
+def calibrate_spots() -> None:
+    """Refit each spot's drying factor to its reports of the past 30 days."""
+    worker.run_calibration_job(connect_to_database(load_settings(DatabaseSettings)))
+
+
+@cli.command()
+def delete_expired() -> None:
+    """Delete expired photos, reports, device hashes and weather."""
+    worker.run_cleanup_job(connect_to_database(load_settings(DatabaseSettings)))
