@@ -13,8 +13,10 @@ from sqlalchemy import func, select
 from enxuto.calibration.service import calibrate_spots
 from enxuto.database import SessionFactory
 from enxuto.estimates.service import refresh_estimates
+from enxuto.reports.cleanup import delete_expired_report_data
 from enxuto.settings import Settings
 from enxuto.suggestions.cleanup import erase_suggestion_device_hashes
+from enxuto.translations.jobs import retry_translations
 from enxuto.weather.ingestion import ingest_weather
 from enxuto.weather.retention import delete_expired_weather
 
@@ -49,6 +51,7 @@ def run_refresh_job(session_factory: SessionFactory, settings: Settings) -> None
 def run_cleanup_job(session_factory: SessionFactory) -> None:
     with hold_job_lock(session_factory, JobLock.CLEANUP), session_factory() as session:
         now = datetime.now(UTC)
+        delete_expired_report_data(session, now)
         erase_suggestion_device_hashes(session, now)
         delete_expired_weather(session, now)
         session.commit()
@@ -72,6 +75,9 @@ def create_scheduler(session_factory: SessionFactory, settings: Settings) -> Bac
         run_refresh_job, "interval", [session_factory, settings], minutes=5, next_run_time=now
     )
     scheduler.add_job(run_cleanup_job, "interval", [session_factory], minutes=15, next_run_time=now)
+    scheduler.add_job(
+        retry_translations, "interval", [session_factory, settings], seconds=15, next_run_time=now
+    )
     # Clock changes skip or repeat the hour from 01:00, so 03:30 occurs exactly once a day.
     scheduler.add_job(run_calibration_job, "cron", [session_factory], hour=3, minute=30)
     return scheduler
