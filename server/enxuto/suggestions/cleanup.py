@@ -1,14 +1,14 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from sqlalchemy import update
 from sqlalchemy.orm import Session
 
+from enxuto.reports.cleanup import DEVICE_HASH_RETENTION
 from enxuto.suggestions.models import Suggestion
-
-DEVICE_HASH_RETENTION = timedelta(hours=25)
 
 
 def erase_suggestion_device_hashes(session: Session, now: datetime) -> None:
+    """Erase the device hashes whose retention has ended at `now`. The caller commits."""
     session.execute(
         update(Suggestion)
         .where(
@@ -17,4 +17,3 @@ def erase_suggestion_device_hashes(session: Session, now: datetime) -> None:
         )
         .values(device_hash=None)
     )
-    session.commit()
