@@ -8,7 +8,7 @@ import numpy as np
 from PIL import Image
 
 from enxuto.geography import Bounds
-from enxuto.radar.clutter import CLUTTER_THRESHOLD_MM_H
+from enxuto.radar.clutter import CLUTTER_THRESHOLD_MM_H, compute_rain_mask
 from enxuto.radar.decoding import extract_rates
 from enxuto.radar.projection import compute_bounds, compute_window
 
@@ -37,7 +37,8 @@ class OverlayImage:
 
 
 def render_overlay(frame: Image.Image) -> OverlayImage:
-    rates_mm_h = np.nan_to_num(extract_rates(frame, OVERLAY_WINDOW))
+    rates_mm_h = extract_rates(frame, OVERLAY_WINDOW)
+    rates_mm_h[~compute_rain_mask(rates_mm_h)] = 0
     class_indices = np.digitize(rates_mm_h, list(COLOUR_RAMP)).astype(np.uint8)
     image = Image.fromarray(class_indices)
     image.putpalette(bytes.fromhex("".join([TRANSPARENT, *COLOUR_RAMP.values()])), "RGBA")

@@ -2,7 +2,6 @@
 
 import re
 from datetime import UTC, datetime, timedelta
-from itertools import pairwise
 from typing import Annotated
 
 import numpy as np
@@ -11,7 +10,14 @@ from pydantic import BaseModel, ConfigDict, Field, HttpUrl, NaiveDatetime, TypeA
 
 from enxuto.drying.model import KMH_PER_M_S
 from enxuto.providers.http import ProviderError, fetch_body, join_url, parse_json
-from enxuto.weather.series import ENSEMBLE_POINTS, HOUR, VALID_RANGES, Ensemble, WeatherVariables
+from enxuto.weather.series import (
+    ENSEMBLE_POINTS,
+    HOUR,
+    VALID_RANGES,
+    Ensemble,
+    WeatherVariables,
+    floor_time,
+)
 
 MODELS = (
     "ecmwf_ifs025_ensemble",
@@ -87,11 +93,11 @@ def parse_ensemble(body: bytes) -> Ensemble:
 
 
 def parse_end_times(location: LocationResponse) -> list[datetime]:
-    times = location.hourly.time
-    if any(later - earlier != HOUR for earlier, later in pairwise(times)):
-        raise ProviderError("hourly.time must list consecutive hours")
     utc_offset = timedelta(seconds=location.utc_offset_seconds)
-    return [time.replace(tzinfo=UTC) - utc_offset for time in times]
+    times = [time.replace(tzinfo=UTC) - utc_offset for time in location.hourly.time]
+    if times != [floor_time(times[0], HOUR) + index * HOUR for index in range(len(times))]:
+        raise ProviderError("hourly.time must list consecutive hours")
+    return times
 
 
 def parse_members(location: LocationResponse) -> NDArray[np.float64]:

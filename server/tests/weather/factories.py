@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 import numpy as np
 
 from enxuto.radar.grid import GRID_WINDOW, encode_rate_grid
-from enxuto.radar.models import RadarFrame
+from enxuto.radar.models import RadarFrame, RadarOverlay
 from enxuto.weather.models import Station, StationReading
 from enxuto.weather.series import ENSEMBLE_POINTS, HOUR, Ensemble, WeatherVariables
 from enxuto.weather.storage import store_ensemble
@@ -42,6 +42,12 @@ def create_radar_frame(session, time, rates_mm_h=0.0):
     """`rates_mm_h` is broadcast to the region's grid."""
     rate_grid = encode_rate_grid(np.broadcast_to(rates_mm_h, GRID_WINDOW.shape))
     session.add(RadarFrame(time=time, rate_grid=rate_grid))
+    session.commit()
+
+
+def create_radar_overlay(session, time, png=b"png", has_rain=True):
+    create_radar_frame(session, time)
+    session.add(RadarOverlay(time=time, png=png, has_rain=has_rain))
     session.commit()
 
 
