@@ -2,6 +2,8 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
+from psycopg.errors import UndefinedTable
+from sqlalchemy.exc import ProgrammingError
 
 from enxuto.csv_table import CsvError
 from enxuto.database import create_database_engine, create_session_factory
@@ -17,6 +19,10 @@ def run_spot_import(file: Annotated[Path, typer.Argument(help="A UTF-8 CSV file.
             result = import_spots(session, file)
     except CsvError as error:
         raise SystemExit(f"{error}\nNo spots were imported.") from None
+    except ProgrammingError as error:
+        if isinstance(error.orig, UndefinedTable):
+            raise SystemExit("The database is not migrated: run `alembic upgrade head`.") from None
+        raise
     finally:
         engine.dispose()
     typer.echo(f"Spots added: {result.added_count}. Already present: {result.existing_count}.")
