@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from enxuto.errors import NotFoundError
+from enxuto.estimates.service import recompute_estimates
 from enxuto.reports.models import Report, ReportFlag
 from enxuto.reports.queries import build_report_response, select_translated_reports
 from enxuto.reports.schemas import FlaggedReportResponse
@@ -65,4 +66,5 @@ def delete_flags(session: Session, report_id: UUID) -> None:
 def delete_report(session: Session, report_id: UUID) -> None:
     report = lock_report(session, report_id)
     session.delete(report)
+    recompute_estimates(session, [report.spot_id])
     session.commit()

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from enxuto.errors import PhotoRejectedError, ReportTooOldError, ReportTooSoonError
+from enxuto.estimates.service import recompute_estimates
 from enxuto.photos.models import PHOTO_LIFETIME, Photo, PhotoFile
 from enxuto.photos.processing import InvalidPhotoError, build_photo_file
 from enxuto.reports.models import Report
@@ -100,5 +101,6 @@ def store_report(
     )
     if report.note:
         session.add(TranslationJob(report_id=report.id, next_attempt_at=report.created_at))
+    recompute_estimates(session, [report.spot_id])
     session.commit()
     return True
