@@ -1,0 +1,6 @@
+import type { SecretStorage } from './secretStorage/SecretStorage';
+
+/** Everything that cannot run outside a phone. The entry point chooses the implementations. */
+export type Adapters = {
+  secretStorage: SecretStorage;
+};

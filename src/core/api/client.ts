@@ -1,0 +1,44 @@
+import createClient from 'openapi-fetch';
+
+import { API_URL } from '@/core/config/apiUrl';
+
+import { ApiError } from './ApiError';
+import type { paths } from './generated/schema';
+import type { Schemas } from './types';
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+
+/** Pass the result as a request's `fetch` option to override the default timeout. */
+export function createTimeoutFetch(timeoutMs: number): (request: Request) => Promise<Response> {
+  return (request) => fetch(request, { signal: AbortSignal.timeout(timeoutMs) });
+}
+
+export const apiClient = createClient<paths>({
+  baseUrl: API_URL,
+  fetch: createTimeoutFetch(DEFAULT_TIMEOUT_MS),
+});
+
+function isErrorResponse(body: unknown): body is Schemas['ErrorResponse'] {
+  return typeof body === 'object' && body !== null && 'code' in body && 'fields' in body;
+}
+
+/** Returns the body of an `apiClient` request, or throws an ApiError. */
+export async function unwrapResponse<Data>(
+  request: Promise<{ data?: Data; error?: unknown; response: Response }>,
+): Promise<Data> {
+  const { data, error, response } = await request.catch((cause: unknown) => {
+    throw new ApiError('network_error', `Request failed: ${String(cause)}`, { cause });
+  });
+  if (response.ok) {
+    return data as Data;
+  }
+  const { status, headers } = response;
+  if (!isErrorResponse(error)) {
+    throw new ApiError('network_error', `Status ${status} without an API error body`, { status });
+  }
+  throw new ApiError(error.code, error.message, {
+    status,
+    fields: error.fields,
+    retryAfterSeconds: Number(headers.get('Retry-After')) || undefined,
+  });
+}

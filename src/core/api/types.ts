@@ -1,0 +1,8 @@
+import type { components } from './generated/schema';
+
+export type Schemas = components['schemas'];
+
+export type Spot = Schemas['SpotResponse'];
+export type SpotState = Schemas['SpotState'];
+export type Estimate = Schemas['EstimateResponse'];
+export type HourlyForecast = Schemas['HourlyForecast'];

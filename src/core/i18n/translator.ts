@@ -1,0 +1,13 @@
+import { I18n, useMakePlural as createPluralizer } from 'i18n-js';
+
+import { type Language, locales } from '@/shared/locales';
+import type { TranslationKey } from '@/shared/locales/types';
+
+export type Translator = (key: TranslationKey, values?: Record<string, string | number>) => string;
+
+export function createTranslator(language: Language): Translator {
+  const { translations, pluralizer } = locales[language];
+  const i18n = new I18n({ [language]: translations }, { locale: language });
+  i18n.pluralization.register(language, createPluralizer({ pluralizer, includeZero: false }));
+  return (key, values) => i18n.t(key, values);
+}

@@ -1,0 +1,37 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { resolveApiUrl } from '@/core/config/apiUrl';
+
+/** Feeds connectivity and foreground changes to TanStack Query. Returns the unsubscribe function. */
+export function startConnectivityTracking(): () => void {
+  // Without reachabilityUrl, NetInfo polls a Google server on iOS.
+  NetInfo.configure({
+    reachabilityUrl: resolveApiUrl('/health'),
+    reachabilityTest: async (response) => response.status === 204,
+  });
+  const unsubscribeFromNetInfo = NetInfo.addEventListener((state) => {
+    onlineManager.setOnline(state.isConnected !== false && state.isInternetReachable !== false);
+  });
+  const appStateSubscription = AppState.addEventListener('change', (status) => {
+    focusManager.setFocused(status === 'active');
+  });
+  return () => {
+    unsubscribeFromNetInfo();
+    appStateSubscription.remove();
+  };
+}
+
+export function subscribeToForeground(listener: () => void): () => void {
+  return focusManager.subscribe((isFocused) => {
+    if (isFocused) {
+      listener();
+    }
+  });
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}

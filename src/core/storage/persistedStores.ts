@@ -1,0 +1,29 @@
+import { useDeviceStore } from './stores/deviceStore';
+import { useFavouritesStore } from './stores/favouritesStore';
+import { useLocationStore } from './stores/locationStore';
+import { useSettingsStore } from './stores/settingsStore';
+
+type PersistedStore = {
+  persist: { rehydrate(): Promise<void> | void };
+  getInitialState(): object;
+  setState(state: object): unknown;
+};
+
+const persistedStores: PersistedStore[] = [
+  useDeviceStore,
+  useFavouritesStore,
+  useLocationStore,
+  useSettingsStore,
+];
+
+let hydration: Promise<unknown> | undefined;
+
+/** Reads all stores from storage, once per process. Await it before any store is used. */
+export async function hydratePersistedStores(): Promise<void> {
+  hydration ??= Promise.all(persistedStores.map((store) => store.persist.rehydrate()));
+  await hydration;
+}
+
+export async function resetPersistedStores(): Promise<void> {
+  await Promise.all(persistedStores.map((store) => store.setState(store.getInitialState())));
+}

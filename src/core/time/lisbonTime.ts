@@ -1,0 +1,28 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+export const LISBON_TIME_ZONE = 'Europe/Lisbon';
+
+const wallClockFormat = new Intl.DateTimeFormat('en-US', {
+  timeZone: LISBON_TIME_ZONE,
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  hourCycle: 'h23',
+});
+
+function readWallClock(timestamp: number): { dayIndex: number; hour: number } {
+  const fields = wallClockFormat.format(timestamp).split(/\D+/).map(Number);
+  const [month, day, year, hour] = fields as [number, number, number, number];
+  return { dayIndex: Date.UTC(year, month - 1, day) / millisecondsInDay, hour };
+}
+
+/** The hour from 0 to 23 that a clock in Lisbon shows at `timestamp`. */
+export function getLisbonHour(timestamp: number): number {
+  return readWallClock(timestamp).hour;
+}
+
+/** Lisbon calendar days from `now` to `timestamp`: 0 is today, 1 tomorrow and -1 yesterday. */
+export function getLisbonDayOffset(timestamp: number, now: number): number {
+  return readWallClock(timestamp).dayIndex - readWallClock(now).dayIndex;
+}

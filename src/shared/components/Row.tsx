@@ -1,0 +1,87 @@
+import * as Linking from 'expo-linking';
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '@/shared/theme/tokens';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+type RowProps = {
+  icon?: LucideIcon;
+  title: string;
+  description?: string;
+  isDestructive?: boolean;
+};
+
+/** A row of a RowGroup. `children` is a control or value at the row's end. */
+export function Row({
+  icon: Icon,
+  title,
+  description,
+  isDestructive = false,
+  children,
+}: RowProps & { children?: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      {Icon && <Icon size={20} color={isDestructive ? colors.danger : colors.accent} />}
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
+          {title}
+        </AppText>
+        {description !== undefined && (
+          <AppText variant="label" color="secondaryText">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function ButtonRow({ onPress, ...rowProps }: RowProps & { onPress: () => void }) {
+  return (
+    <Touchable onPress={onPress}>
+      <Row {...rowProps}>
+        <ChevronRight size={18} color={colors.secondaryText} />
+      </Row>
+    </Touchable>
+  );
+}
+
+export function LinkRow({ url, ...rowProps }: RowProps & { url: string }) {
+  return (
+    <Touchable role="link" onPress={() => void Linking.openURL(url)}>
+      <Row {...rowProps}>
+        <ExternalLink size={18} color={colors.secondaryText} />
+      </Row>
+    </Touchable>
+  );
+}
+
+type RadioRowProps = RowProps & { isSelected: boolean; onPress: () => void };
+
+export function RadioRow({ isSelected, onPress, ...rowProps }: RadioRowProps) {
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress}>
+      <Row {...rowProps}>{isSelected && <Check size={20} color={colors.accent} />}</Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+});

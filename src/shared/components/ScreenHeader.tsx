@@ -1,0 +1,59 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { navigateBack } from '@/shared/navigation';
+import { MIN_TOUCH_SIZE, spacing } from '@/shared/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+type Props = {
+  title?: string;
+  subtitle?: string;
+  /** `back` for a pushed screen, `close` for a form; tabs have neither. */
+  navigation?: 'back' | 'close';
+  /** Icon buttons at the end of the header. */
+  children?: ReactNode;
+};
+
+export function ScreenHeader({ title, subtitle, navigation, children }: Props) {
+  const { t } = useLocalizer();
+  return (
+    <View style={styles.header}>
+      {navigation === 'back' && (
+        <IconButton icon={ArrowLeft} label={t('common.back')} onPress={navigateBack} />
+      )}
+      <View style={styles.titles}>
+        {title !== undefined && (
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+        )}
+        {subtitle !== undefined && (
+          <AppText variant="label" color="secondaryText">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {children}
+      {navigation === 'close' && (
+        <IconButton icon={X} label={t('common.close')} onPress={navigateBack} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  titles: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+});

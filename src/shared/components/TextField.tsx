@@ -1,0 +1,81 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { countCodePoints } from '@/shared/text';
+import { colors, radii, spacing } from '@/shared/theme/tokens';
+
+import { AppText } from './AppText';
+
+type Props = Omit<TextInputProps, 'style' | 'maxLength'> & {
+  label: string;
+  /** Uses `label` only as the accessible name and the placeholder. */
+  isLabelHidden?: boolean;
+  /** Shows a counter in code points. Longer input is kept, so validation must report it. */
+  characterLimit?: number;
+  errorMessage?: string;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  characterLimit,
+  errorMessage,
+  ...inputProps
+}: Props) {
+  const characterCount = countCodePoints(inputProps.value ?? '');
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <AppText variant="labelStrong">{label}</AppText>}
+      <View style={[styles.frame, errorMessage !== undefined && styles.invalid]}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={errorMessage}
+          placeholder={isLabelHidden ? label : undefined}
+          placeholderTextColor={colors.secondaryText}
+          selectionColor={colors.accent}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+          {...inputProps}
+        />
+        {characterLimit !== undefined && (
+          <AppText
+            variant="caption"
+            color={characterCount > characterLimit ? 'danger' : 'secondaryText'}
+            style={styles.counter}
+          >
+            {`${characterCount}/${characterLimit}`}
+          </AppText>
+        )}
+      </View>
+      {errorMessage !== undefined && (
+        <AppText role="alert" variant="label" color="danger">
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  frame: {
+    flexDirection: 'row',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  invalid: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+    color: colors.text,
+    fontSize: 16,
+  },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
+  counter: { alignSelf: 'flex-end', paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,6 @@
+export const tabs = {
+  map: 'Map',
+  spots: 'Spots',
+  favourites: 'Favourites',
+  settings: 'Settings',
+};

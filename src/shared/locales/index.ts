@@ -1,0 +1,36 @@
+import type { MakePlural } from 'i18n-js';
+import * as pluralizers from 'make-plural';
+
+import { en } from './en';
+import { pt } from './pt';
+import type { Translations } from './types';
+
+export const LANGUAGES = ['en', 'pt'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+type LocaleDefinition = {
+  nativeName: string;
+  /** The BCP 47 tag for `Intl` formatters. */
+  intlLocale: string;
+  /** The ISO 15924 code. The headline font covers only `Latn`. */
+  script: string;
+  pluralizer: MakePlural;
+  translations: Translations;
+};
+
+export const locales: Record<Language, LocaleDefinition> = {
+  en: {
+    nativeName: 'English',
+    intlLocale: 'en',
+    script: 'Latn',
+    pluralizer: pluralizers.en,
+    translations: en,
+  },
+  pt: {
+    nativeName: 'Português',
+    intlLocale: 'pt-PT',
+    script: 'Latn',
+    pluralizer: pluralizers.pt_PT,
+    translations: pt,
+  },
+};

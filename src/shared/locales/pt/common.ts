@@ -1,0 +1,25 @@
+import type { Translations } from '../types';
+
+export const common: Translations['common'] = {
+  back: 'Voltar',
+  cancel: 'Cancelar',
+  close: 'Fechar',
+  retry: 'Tentar de novo',
+  loading: 'A carregar',
+  clearSearch: 'Limpar pesquisa',
+  offline: 'Sem rede',
+  offlineTitle: 'Estás sem rede',
+  offlineMessage: 'Isto carrega assim que tiveres rede.',
+  loadErrorTitle: 'Não foi possível carregar',
+  loadErrorMessage: 'O Enxuto não está a responder. Verifica a ligação e tenta de novo.',
+  crashTitle: 'Algo correu mal',
+  crashMessage: 'Os teus favoritos e os relatos por enviar estão a salvo.',
+  notFoundTitle: 'Não há nada aqui',
+  notFoundMessage: 'Essa ligação não leva a lado nenhum no Enxuto.',
+  openMap: 'Abrir o mapa',
+  openSystemSettings: 'Abrir definições do telemóvel',
+  discardTitle: 'Sair sem guardar?',
+  discardMessage: 'O que preencheste vai perder-se.',
+  discard: 'Descartar',
+  keepEditing: 'Continuar a editar',
+};

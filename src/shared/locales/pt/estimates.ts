@@ -1,0 +1,46 @@
+import type { Translations } from '../types';
+
+export const estimates: Translations['estimates'] = {
+  dryNow: 'Seco agora',
+  dryToday: 'Seco às %{time}',
+  dryTomorrow: 'Seco amanhã ~%{time}',
+  dryOnWeekday: 'Seco %{weekday} ~%{time}',
+  staysDry: 'Mantém-se seco',
+  until: 'Até às %{time}',
+  staysDryDetail: 'Mantém-se seco nas próximas %{count} h.',
+  thenStaysDry: 'Depois mantém-se seco.',
+  dryUntil: 'Seco até cerca das %{time}.',
+  brieflyDry: 'Por pouco tempo: molhado outra vez às %{time}.',
+  notWithin: 'Não seca em %{count} h',
+  notWithinDetail: 'Não há nenhuma hora seca na previsão. Experimenta um spot coberto.',
+  forecastUnavailable: 'Previsão indisponível',
+  forecastUnavailableDetail:
+    'Sabemos como está o chão agora, mas não temos previsão para as próximas horas.',
+  noData: 'Sem dados recentes',
+  noDataDetail: 'Não temos meteorologia recente para este spot. Se lá estiveres, envia um relato.',
+  sunset: 'Pôr do sol às %{time}.',
+  estimateAge: 'Estimativa · %{age}',
+  reportAge: 'Relatado %{age}',
+  reportedClosed: 'Dado como fechado',
+  lastRain: '%{amount} de chuva, parou às %{time}',
+  ongoingRain: 'A chover, %{amount} até agora',
+  stateFrom: '%{state} a partir das %{time}',
+  dryChanceTitle: 'Probabilidade de estar seco',
+  dryChance: '%{chance} de probabilidade de estar seco',
+  dryChanceSummary: 'Probabilidade de estar seco entre %{minimum} e %{maximum}',
+  memberCount: {
+    one: 'Com base em %{count} cenário de previsão',
+    other: 'Com base em %{count} cenários de previsão',
+  },
+  weatherTitle: {
+    one: 'Próxima %{count} hora',
+    other: 'Próximas %{count} horas',
+  },
+  weatherSummary:
+    'Temperatura de %{minimum} a %{maximum}, vento até %{wind}, %{rain} de chuva no total',
+  temperature: 'Temperatura',
+  wind: 'Vento',
+  rain: 'Chuva',
+  lastUpdated: 'Atualizado às %{time}',
+  loadError: 'Não foi possível carregar as condições. Vamos continuar a tentar.',
+};

@@ -1,0 +1,9 @@
+/** Counts characters as the server does; `length` would count an emoji twice. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Joins the non-empty `parts` of a detail line, such as "City · Concrete · 2.1 km". */
+export function joinDetails(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

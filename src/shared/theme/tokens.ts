@@ -1,0 +1,40 @@
+export const colors = {
+  background: '#0D0D0D',
+  card: '#161615',
+  raised: '#232320',
+  border: '#262521',
+  /** Inactive bars, tracks and other graphics; too dark for text. */
+  muted: '#6B6B66',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
+  text: '#F5F5F2',
+  secondaryText: '#A3A39E',
+  /** Actions, selection and section labels; never a ground state. */
+  accent: '#F5C518',
+  danger: '#FF5A5F',
+  dry: '#32D74B',
+  damp: '#FFE680',
+  puddles: '#FF8A1F',
+  soaked: '#FF5A5F',
+  unknown: '#A3A39E',
+  rain: '#5AB0FF',
+  wind: '#B9A6FF',
+  mapLand: '#272725',
+  mapWater: '#0B141C',
+} as const;
+
+export type ColorName = keyof typeof colors;
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radii = { control: 12, card: 16, pill: 999 } as const;
+
+export const MIN_TOUCH_SIZE = 44;
+export const PRESSED_OPACITY = 0.7;
+export const DISABLED_OPACITY = 0.45;
+export const HEADLINE_FONT_FAMILY = 'Fraunces-Bold';
+
+/** Appends `opacity` (0 to 1) to a six-digit hex `color`. */
+export function applyOpacity(color: string, opacity: number): string {
+  const alpha = Math.round(opacity * 255);
+  return `${color}${alpha.toString(16).padStart(2, '0')}`;
+}
