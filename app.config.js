@@ -1,0 +1,57 @@
+const APPLICATION_ID = 'app.enxuto';
+const BACKGROUND_COLOR = '#0D0D0D';
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Enxuto',
+  slug: 'enxuto',
+  scheme: 'enxuto',
+  version: require('./package.json').version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './assets/icons/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A cloud backup would copy the stored position off the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundColor: BACKGROUND_COLOR,
+      foregroundImage: './assets/icons/adaptive-foreground.png',
+      monochromeImage: './assets/icons/adaptive-monochrome.png',
+    },
+  },
+  plugins: [
+    './plugins/withRequiredSettings',
+    'expo-router',
+    'expo-font',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { backgroundColor: BACKGROUND_COLOR, image: './assets/icons/splash.png', imageWidth: 160 },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Enxuto uses your location to find the nearest dry spot. It never leaves your phone.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+};
