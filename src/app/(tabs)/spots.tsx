@@ -1,0 +1,1 @@
+export { SpotListScreen as default } from '@/features/spots/components/SpotListScreen';

@@ -1,0 +1,109 @@
+import { type ReactNode, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+
+import type { HourlyForecast } from '@/core/api/types';
+import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { type ColorName, colors, spacing } from '@/shared/theme/tokens';
+
+import { ChartLabel } from './ChartLabel';
+import { getAxisTicks } from '../hourlyText';
+
+const LABEL_HEIGHT = 16;
+const TICK_LABEL_WIDTH = 72;
+
+export type ValueLabel = { y: number; text: string; color?: ColorName };
+
+type Props = {
+  hourly: HourlyForecast[];
+  height: number;
+  tickStepHours: number;
+  valueAxisWidth: number;
+  valueLabels: ValueLabel[];
+  /** What a screen reader says instead of the chart. */
+  summary: string;
+  selectedIndex: number | null;
+  onSelect: (index: number | null) => void;
+  renderPlot: (hourWidth: number) => ReactNode;
+};
+
+/** The axes and touch selection of a chart with one column per hour. */
+export function HourlyChart({
+  hourly,
+  height,
+  tickStepHours,
+  valueAxisWidth,
+  valueLabels,
+  summary,
+  selectedIndex,
+  onSelect,
+  renderPlot,
+}: Props) {
+  const localizer = useLocalizer();
+  const [chartWidth, setChartWidth] = useState(0);
+  const plotWidth = Math.max(chartWidth - valueAxisWidth, 0);
+  const hourWidth = plotWidth / hourly.length;
+
+  function selectTouchedHour(event: GestureResponderEvent) {
+    const index = Math.floor(event.nativeEvent.locationX / hourWidth);
+    onSelect(Math.min(Math.max(index, 0), hourly.length - 1));
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderMove={selectTouchedHour}
+      onResponderRelease={selectTouchedHour}
+      onResponderTerminate={() => onSelect(null)}
+      style={[styles.chart, { height: height + spacing.sm + LABEL_HEIGHT }]}
+    >
+      {plotWidth > 0 && (
+        <>
+          <Svg width={plotWidth} height={height}>
+            {renderPlot(hourWidth)}
+            {selectedIndex !== null && (
+              <Rect
+                x={selectedIndex * hourWidth}
+                width={hourWidth}
+                height={height}
+                rx={2}
+                fill={colors.text}
+                opacity={0.2}
+              />
+            )}
+          </Svg>
+          {valueLabels.map(({ y, text, color }) => (
+            <ChartLabel
+              key={y}
+              color={color}
+              style={[styles.valueLabel, { top: y - LABEL_HEIGHT / 2 }]}
+            >
+              {text}
+            </ChartLabel>
+          ))}
+          <ChartLabel style={styles.nowLabel}>{localizer.t('time.now')}</ChartLabel>
+          {getAxisTicks(hourly, tickStepHours, localizer).map(({ index, label }) => (
+            <ChartLabel
+              key={index}
+              style={[styles.tickLabel, { left: (index + 0.5) * hourWidth - TICK_LABEL_WIDTH / 2 }]}
+            >
+              {label}
+            </ChartLabel>
+          ))}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // `box-only` makes locationX relative to the chart, whichever child is under the finger.
+  chart: { pointerEvents: 'box-only' },
+  valueLabel: { position: 'absolute', right: 0 },
+  nowLabel: { position: 'absolute', bottom: 0, left: 0 },
+  tickLabel: { position: 'absolute', bottom: 0, width: TICK_LABEL_WIDTH, textAlign: 'center' },
+});

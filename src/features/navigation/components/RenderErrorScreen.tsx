@@ -1,0 +1,37 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { queryClient } from '@/core/api/queryClient';
+import { persistOptions } from '@/core/api/queryPersistence';
+import { getCurrentLocalizer } from '@/core/i18n/localizer';
+import { LocalizerContext } from '@/core/i18n/useLocalizer';
+import { Button } from '@/shared/components/Button';
+import { Screen } from '@/shared/components/Screen';
+import { StatusMessage } from '@/shared/components/StatusMessage';
+
+/** The root error boundary. It renders outside AppProviders. */
+export function RenderErrorScreen({ retry }: ErrorBoundaryProps) {
+  const localizer = getCurrentLocalizer();
+  const { t } = localizer;
+
+  // A malformed cached response would fail the next render too.
+  async function clearCacheAndRetry() {
+    queryClient.clear();
+    await persistOptions.persister.removeClient();
+    await retry();
+  }
+
+  return (
+    <LocalizerContext value={localizer}>
+      <Screen>
+        <StatusMessage
+          icon={TriangleAlert}
+          title={t('common.crashTitle')}
+          message={t('common.crashMessage')}
+        >
+          <Button label={t('common.retry')} onPress={clearCacheAndRetry} />
+        </StatusMessage>
+      </Screen>
+    </LocalizerContext>
+  );
+}

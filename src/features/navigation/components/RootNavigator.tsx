@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+
+import { usePositionRefresh } from '@/features/location/hooks/usePositionRefresh';
+
+/** The root stack, and the hooks that run for as long as the app is open. */
+export function RootNavigator() {
+  usePositionRefresh();
+
+  return (
+    <>
+      <StatusBar style="light" />
+      <Stack screenOptions={{ headerShown: false }} />
+    </>
+  );
+}

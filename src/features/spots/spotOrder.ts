@@ -1,0 +1,16 @@
+import type { Spot } from '@/core/api/types';
+import { computeDistanceMetres, type Coordinate } from '@/shared/geography';
+
+// Spot names are Portuguese in every app language.
+const nameCollator = new Intl.Collator('pt');
+
+export function sortByName(spots: Spot[]): Spot[] {
+  return [...spots].sort((first, second) => nameCollator.compare(first.name, second.name));
+}
+
+export function sortByDistance<Item extends Coordinate>(items: Item[], origin: Coordinate): Item[] {
+  return items
+    .map((item) => ({ item, distance: computeDistanceMetres(origin, item) }))
+    .sort((first, second) => first.distance - second.distance)
+    .map(({ item }) => item);
+}

@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import { queryClient } from '@/core/api/queryClient';
+import { resetPersistedStores } from '@/core/storage/persistedStores';
+
+import { setLocationPermission, setSystemLocale } from './device';
+import { NOW } from './factories';
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: NOW });
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  await resetPersistedStores();
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+  setSystemLocale();
+  setLocationPermission(false);
+});
