@@ -1,0 +1,9 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { createPreviewAdapters } from './createPreviewAdapters';
+import { DevelopmentApp } from '../DevelopmentApp';
+
+const adapters = createPreviewAdapters();
+registerRootComponent(() => <DevelopmentApp adapters={adapters} />);
