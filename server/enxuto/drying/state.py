@@ -23,12 +23,15 @@ class SurfaceState:
     """The ground at one instant, for each spot or each ensemble member and spot."""
 
     water_depth_mm: FloatArray
+    # NaN until the first step of weather sets it.
+    pavement_temperature_c: FloatArray
     is_under_heavy_rain: BoolArray
 
     @classmethod
     def create_dry(cls, spot_count: int) -> Self:
         return cls(
             water_depth_mm=np.zeros(spot_count),
+            pavement_temperature_c=np.full(spot_count, np.nan),
             is_under_heavy_rain=np.zeros(spot_count, dtype=np.bool_),
         )
 

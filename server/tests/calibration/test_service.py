@@ -4,16 +4,16 @@ from enxuto.calibration.service import calibrate_spots
 from tests.estimates.factories import HUMID_WEATHER, create_station_history, get_time
 from tests.factories import create_report, create_spot
 
-# Each shower leaves 0.2 mm of water. They end two days apart, over the 28 days before the test.
+# Each shower leaves 0.175 mm of water. They end two days apart, over the 28 days before the test.
 SHOWER_HOURS = range(-28 * 24, 0, 48)
-# The hours that concrete needs in HUMID_WEATHER to dry from 0.2 mm, with a drying factor of 1.
+# The hours that concrete needs in HUMID_WEATHER to dry from 0.175 mm, with a drying factor of 1.
 DRYING_HOURS = 11.2
 
 
 @pytest.fixture(autouse=True)
 def create_showers(session, time_machine):
     time_machine.move_to(get_time(3, 30), tick=False)
-    rain_by_hour = dict.fromkeys([*SHOWER_HOURS, -31 * 24], 0.2) | dict.fromkeys(range(-20, -2))
+    rain_by_hour = dict.fromkeys([*SHOWER_HOURS, -31 * 24], 0.175) | dict.fromkeys(range(-20, -2))
     create_station_history(session, -32 * 24, 3, rain_by_hour=rain_by_hour, **HUMID_WEATHER)
 
 

@@ -16,14 +16,14 @@ from tests.weather.factories import DRY_WEATHER, create_radar_frame, create_stat
 SPOT_POSITION = Position(38.7215, -9.19002)
 KM_PER_DEGREE_OF_LATITUDE = 111.195
 
-# Concrete loses 0.43 mm an hour in this weather, so any puddle dries in about one hour.
+# On concrete that this weather has warmed, any puddle dries within one hour.
 SUNNY_WEATHER = {
     "temperature_c": 25.0,
     "humidity_percent": 55.0,
     "wind_speed_m_s": 4.0,
     "radiation_w_m2": 800.0,
 }
-# Concrete loses 0.015 mm an hour in this weather.
+# A puddle on concrete loses 0.03 mm an hour in this weather.
 HUMID_WEATHER = {"temperature_c": 11.0, "humidity_percent": 92.0, "wind_speed_m_s": 2.0}
 
 
