@@ -28,13 +28,13 @@ from enxuto.__main__ import configure_logging
 from enxuto.database import create_database_engine, create_session_factory
 from enxuto.main import create_app
 from enxuto.spots.csv_import import import_spots
-from enxuto.worker import create_scheduler, run_refresh_job
+from enxuto.worker import JobLock, create_scheduler, hold_job_lock, run_refresh_job
 
 ADMIN_SECRET_PATH = SERVER_DIRECTORY.parent / "dev" / "admin-secret.json"
 LAUNCH_SPOTS_PATH = SERVER_DIRECTORY / "data" / "spots.csv"
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 # The demo front leaves the region within hours, after which every spot would be dry.
-SCENARIO_RESTART_MINUTES = 31
+SCENARIO_RESTART_MINUTES = 30
 
 
 def run_dev_server(
@@ -63,8 +63,9 @@ def run_dev_server(
         session_factory, settings = app.state.session_factory, app.state.settings
 
         def restart_demo_weather() -> None:
-            stand_in.restart_scenario()
-            delete_demo_weather(session_factory, demo_variables)
+            with hold_job_lock(session_factory, JobLock.REFRESH):
+                stand_in.restart_scenario()
+                delete_demo_weather(session_factory, demo_variables)
             run_refresh_job(session_factory, settings)
 
         # A later run with live providers must not replay demo rain.
