@@ -12,6 +12,7 @@ from enxuto.errors import InvalidRequestError, describe_errors, register_error_h
 from enxuto.estimates import routes as estimate_routes
 from enxuto.guards.access_log import install_access_log_filter
 from enxuto.guards.body_limit import BodyLimitMiddleware
+from enxuto.guards.concurrency import create_concurrency_limit
 from enxuto.guards.rate_limit import WriteRateLimitMiddleware
 from enxuto.photos import routes as photo_routes
 from enxuto.radar import routes as radar_routes
@@ -37,6 +38,8 @@ ROUTERS = [
     report_admin_routes.router,
     photo_routes.router,
 ]
+# These hold no connection after their handler returns, and must not queue behind uploads.
+UNLIMITED_ROUTERS = [health.router, spot_routes.router, estimate_routes.router]
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -56,8 +59,10 @@ def build_api() -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/reports": MAX_REPORT_BODY_BYTES})
     app.add_middleware(WriteRateLimitMiddleware)
+    concurrency_limit = create_concurrency_limit()
     for router in ROUTERS:
-        app.include_router(router)
+        dependencies = [] if router in UNLIMITED_ROUTERS else [concurrency_limit]
+        app.include_router(router, dependencies=dependencies)
     return app
 
 

@@ -1,7 +1,6 @@
 """Validates an uploaded JPEG and re-encodes its pixels, which discards all metadata."""
 
 from io import BytesIO
-from threading import BoundedSemaphore
 
 from PIL import Image, ImageOps
 
@@ -15,10 +14,6 @@ JPEG_QUALITIES = (85, 75, 60, 45, 30, 15, 5)
 # The decoder traverses the whole image once per scan. Ordinary encoders write at most 18 scans.
 MAX_SCAN_COUNT = 100
 START_OF_SCAN_MARKER = b"\xff\xda"
-
-# Bounds the memory of decoded pixels during a burst of uploads.
-MAX_CONCURRENT_DECODES = 4
-decode_semaphore = BoundedSemaphore(MAX_CONCURRENT_DECODES)
 
 
 class InvalidPhotoError(Exception):
@@ -57,8 +52,7 @@ def build_photo_file(jpeg: bytes) -> PhotoFile:
         raise InvalidPhotoError(f"must be at most {MAX_PHOTO_BYTES} bytes, got {len(jpeg)}")
     if jpeg.count(START_OF_SCAN_MARKER) > MAX_SCAN_COUNT:
         raise InvalidPhotoError(f"must have at most {MAX_SCAN_COUNT} scans")
-    with decode_semaphore:
-        image = decode_upright_image(jpeg)
-        full_size_jpeg = encode_jpeg(image)
-        image.thumbnail((THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX))
-        return PhotoFile(jpeg=full_size_jpeg, thumbnail_jpeg=encode_jpeg(image))
+    image = decode_upright_image(jpeg)
+    full_size_jpeg = encode_jpeg(image)
+    image.thumbnail((THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX))
+    return PhotoFile(jpeg=full_size_jpeg, thumbnail_jpeg=encode_jpeg(image))
