@@ -1,1 +1,69 @@
-export const widgets = {};
+export const widgets = {
+  title: 'Widgets',
+  pin: 'Pin to widget',
+  spot: 'Spot',
+  nextSpot: 'Spot for your next widget',
+  installed: 'Your widgets',
+  add: 'Add widget',
+  addUnavailable: 'This phone can’t add it from here. Follow the steps below.',
+  kinds: {
+    status: 'Status',
+    dryTime: 'When it dries',
+    rain: 'Rain',
+    photo: 'Photo',
+    everything: 'Everything',
+  },
+  descriptions: {
+    status: 'Whether your spot is dry right now.',
+    dryTime: 'When your spot should be dry, or how long it stays dry.',
+    rain: 'When the next rain comes, and how much.',
+    photo: 'The latest photo that skaters sent from your spot.',
+    everything: '24 hours of rain (bars), chance of rain (dashes) and chance of being dry (line).',
+  },
+  styles: {
+    small: 'Small',
+    medium: 'Medium',
+    lockScreen: 'Lock Screen',
+  },
+  stepsTitle: 'How to add one',
+  steps: {
+    ios: {
+      open: 'Touch and hold the Home Screen, then tap Edit or +.',
+      add: 'Find Enxuto and add a widget.',
+      choose: 'Touch and hold the widget, then tap Edit Widget to choose its spot.',
+      lockScreen: 'For the Lock Screen, touch and hold it, then tap Customise.',
+    },
+    android: {
+      open: 'Touch and hold the home screen, then tap Widgets.',
+      add: 'Find Enxuto and drag a widget into place.',
+      choose: 'Choose its spot. You can change it here later.',
+      lockScreen: 'Only some phones allow widgets on the Lock Screen.',
+    },
+  },
+  // These appear on the widgets, where a line holds about 18 characters.
+  labels: {
+    hourTomorrow: '%{time} tmrw',
+    // The next two are captions above a large clock time.
+    dryBy: 'Dry by',
+    dryUntil: 'Dry until',
+    noForecast: 'No forecast',
+    rainThisHour: 'Rain this hour',
+    rainToday: 'Rain at %{time}',
+    // `time` includes the day: "Rain ~3 AM tmrw".
+    rainLater: 'Rain ~%{time}',
+    rainPossible: 'Rain possible',
+    noRain: 'No rain ahead',
+    rainTotal: '%{amount} in 12 h',
+    updated: 'Updated %{time}',
+    reported: 'Reported %{time}',
+    noPhoto: 'No photo yet',
+    photoExpired: 'Photo expired',
+    chooseSpot: 'Choose a spot',
+    spotRemoved: 'Spot removed',
+    setUpHint: 'Tap to set up',
+    notLoaded: 'Not loaded yet',
+    outdated: 'Out of date',
+    refreshHint: 'Refresh when online',
+    refresh: 'Refresh',
+  },
+};

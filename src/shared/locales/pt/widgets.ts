@@ -1,3 +1,69 @@
 import type { Translations } from '../types';
 
-export const widgets: Translations['widgets'] = {};
+export const widgets: Translations['widgets'] = {
+  title: 'Widgets',
+  pin: 'Afixar num widget',
+  spot: 'Spot',
+  nextSpot: 'Spot do teu próximo widget',
+  installed: 'Os teus widgets',
+  add: 'Adicionar widget',
+  addUnavailable: 'Este telemóvel não o deixa adicionar daqui. Segue os passos abaixo.',
+  kinds: {
+    status: 'Estado',
+    dryTime: 'Quando seca',
+    rain: 'Chuva',
+    photo: 'Foto',
+    everything: 'Tudo',
+  },
+  descriptions: {
+    status: 'Se o teu spot está seco agora.',
+    dryTime: 'Quando o teu spot deve secar, ou até quando fica seco.',
+    rain: 'Quando volta a chover, e quanto.',
+    photo: 'A última foto que os skaters enviaram do teu spot.',
+    everything:
+      '24 horas de chuva (barras), probabilidade de chuva (tracejado) e de estar seco (linha).',
+  },
+  styles: {
+    small: 'Pequeno',
+    medium: 'Médio',
+    lockScreen: 'Ecrã bloqueado',
+  },
+  stepsTitle: 'Como adicionar',
+  steps: {
+    ios: {
+      open: 'Mantém o dedo no ecrã principal e toca em Editar ou +.',
+      add: 'Procura o Enxuto e adiciona um widget.',
+      choose: 'Mantém o dedo no widget e toca em Editar widget para escolher o spot.',
+      lockScreen: 'No ecrã bloqueado, mantém o dedo nele e toca em Personalizar.',
+    },
+    android: {
+      open: 'Mantém o dedo no ecrã principal e toca em Widgets.',
+      add: 'Procura o Enxuto e arrasta um widget para o lugar.',
+      choose: 'Escolhe o spot. Podes mudá-lo aqui mais tarde.',
+      lockScreen: 'Só alguns telemóveis permitem widgets no ecrã bloqueado.',
+    },
+  },
+  labels: {
+    hourTomorrow: '%{time} amanhã',
+    dryBy: 'Seco às',
+    dryUntil: 'Seco até às',
+    noForecast: 'Sem previsão',
+    rainThisHour: 'Chuva nesta hora',
+    rainToday: 'Chuva às %{time}',
+    rainLater: 'Chuva ~%{time}',
+    rainPossible: 'Pode chover',
+    noRain: 'Sem chuva à vista',
+    rainTotal: '%{amount} em 12 h',
+    updated: 'Atualizado às %{time}',
+    reported: 'Relato das %{time}',
+    noPhoto: 'Ainda sem foto',
+    photoExpired: 'Foto expirada',
+    chooseSpot: 'Escolhe um spot',
+    spotRemoved: 'Spot removido',
+    setUpHint: 'Toca para configurar',
+    notLoaded: 'Ainda sem dados',
+    outdated: 'Desatualizado',
+    refreshHint: 'Atualiza com rede',
+    refresh: 'Atualizar',
+  },
+};
