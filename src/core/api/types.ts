@@ -6,3 +6,6 @@ export type Spot = Schemas['SpotResponse'];
 export type SpotState = Schemas['SpotState'];
 export type Estimate = Schemas['EstimateResponse'];
 export type HourlyForecast = Schemas['HourlyForecast'];
+export type GroundState = Schemas['GroundState'];
+export type Report = Schemas['ReportResponse'];
+export type ReportTag = Schemas['ReportTag'];

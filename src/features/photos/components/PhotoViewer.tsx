@@ -1,0 +1,79 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useRef, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { IconButton } from '@/shared/components/IconButton';
+
+import { PhotoImage } from './PhotoImage';
+import { PhotoModal } from './PhotoModal';
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
+
+type Props = { uris: (string | undefined)[]; initialIndex: number; onClose: () => void };
+
+export function PhotoViewer({ uris, initialIndex, onClose }: Props) {
+  const { t } = useLocalizer();
+  const { width } = useWindowDimensions();
+  const listRef = useRef<FlatList>(null);
+  const [visibleIndex, setVisibleIndex] = useState(initialIndex);
+
+  function showPhoto(index: number) {
+    setVisibleIndex(index);
+    listRef.current?.scrollToIndex({ index, animated: false });
+  }
+
+  return (
+    <PhotoModal
+      index={visibleIndex}
+      photoCount={uris.length}
+      onClose={onClose}
+      actions={
+        uris.length > 1 && (
+          <>
+            <IconButton
+              icon={ChevronLeft}
+              label={t('photos.previous')}
+              disabled={visibleIndex === 0}
+              onPress={() => showPhoto(visibleIndex - 1)}
+            />
+            <IconButton
+              icon={ChevronRight}
+              label={t('photos.next')}
+              disabled={visibleIndex === uris.length - 1}
+              onPress={() => showPhoto(visibleIndex + 1)}
+            />
+          </>
+        )
+      }
+    >
+      <FlatList
+        ref={listRef}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={uris}
+        keyExtractor={(_, index) => String(index)}
+        initialScrollIndex={initialIndex}
+        initialNumToRender={1}
+        windowSize={3}
+        getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setVisibleIndex((index) => viewableItems[0]?.index ?? index)
+        }
+        renderItem={({ item: uri }) => (
+          <View style={{ width }}>
+            <PhotoImage uri={uri} contentFit="contain" />
+          </View>
+        )}
+        style={styles.list}
+      />
+    </PhotoModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+});
