@@ -15,6 +15,8 @@ module.exports = {
     setupFilesAfterEnv: ['<rootDir>/test/resetState.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      // Jest does not resolve pixel-ratio suffixes.
+      '^@assets/pins/(.*)\\.png$': '<rootDir>/assets/pins/$1@3x.png',
       '^@assets/(.*)$': '<rootDir>/assets/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',
       '^lucide-react-native/icons/(.*)$':

@@ -11,6 +11,10 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ getCamera: jest.fn() }));
+jest.requireActual('react-native').UIManager.hasViewManagerConfig = (name) =>
+  name === 'AIRGoogleMap';
+
 // FlashList measures native views to decide how many rows to render.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

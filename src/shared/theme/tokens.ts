@@ -19,6 +19,7 @@ export const colors = {
   rain: '#5AB0FF',
   wind: '#B9A6FF',
   mapLand: '#272725',
+  mapRoad: '#3D3D39',
   mapWater: '#0B141C',
 } as const;
 

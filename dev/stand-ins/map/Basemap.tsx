@@ -1,0 +1,62 @@
+import { type Point, projectCoordinate } from '@/core/adapters/map/projection';
+import type { Coordinate } from '@/shared/geography';
+import { colors } from '@/shared/theme/tokens';
+
+import basemap from './basemap.json';
+
+type Position = [lon: number, lat: number];
+
+// Paths are relative to a local origin because SVG transforms have single precision.
+const PATH_ORIGIN = { lat: 38.7, lon: -9.15 };
+const PATH_ZOOM = 12;
+
+function getFeatures(kind: string) {
+  return basemap.features.filter((feature) => feature.properties.kind === kind);
+}
+
+function createPath(lines: Position[][]): string {
+  const origin = projectCoordinate(PATH_ORIGIN, PATH_ZOOM);
+  function formatPosition([lon, lat]: Position): string {
+    const { x, y } = projectCoordinate({ lat, lon }, PATH_ZOOM);
+    return `${(x - origin.x).toFixed(1)} ${(y - origin.y).toFixed(1)}`;
+  }
+  return lines.map((line) => `M${line.map(formatPosition).join('L')}`).join('');
+}
+
+const landPath = createPath(
+  getFeatures('land').flatMap(({ geometry }) => geometry.coordinates as Position[][]),
+);
+const bridgePath = createPath(
+  getFeatures('bridge').map(({ geometry }) => geometry.coordinates as Position[]),
+);
+
+type Props = { zoom: number; getScreenPoint: (coordinate: Coordinate) => Point };
+
+export function Basemap({ zoom, getScreenPoint }: Props) {
+  const origin = getScreenPoint(PATH_ORIGIN);
+  return (
+    <svg aria-hidden width="100%" height="100%" style={{ position: 'absolute' }}>
+      <g
+        transform={`translate(${origin.x} ${origin.y}) scale(${2 ** (zoom - PATH_ZOOM)})`}
+        stroke={colors.mapRoad}
+      >
+        <path d={landPath} fill={colors.mapLand} vectorEffect="non-scaling-stroke" />
+        <path d={bridgePath} fill="none" strokeWidth={2} vectorEffect="non-scaling-stroke" />
+      </g>
+      <g
+        fill={colors.secondaryText}
+        textAnchor="middle"
+        style={{ font: '600 10px system-ui', letterSpacing: 1, textTransform: 'uppercase' }}
+      >
+        {getFeatures('label').map(({ geometry, properties }) => {
+          const [lon, lat] = geometry.coordinates as Position;
+          return (
+            <text key={properties.name} {...getScreenPoint({ lat, lon })}>
+              {properties.name}
+            </text>
+          );
+        })}
+      </g>
+    </svg>
+  );
+}
