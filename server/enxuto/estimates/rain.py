@@ -4,9 +4,9 @@ from datetime import timedelta
 
 import numpy as np
 
-from enxuto.drying.inputs import FloatArray
+from enxuto.drying.inputs import BoolArray, FloatArray
 from enxuto.estimates.sources import WeatherSources
-from enxuto.estimates.stations import StationSelector, carry_forward, coalesce_arrays
+from enxuto.estimates.stations import StationSelector, carry_forward
 from enxuto.radar.clutter import CLUTTER_THRESHOLD_MM_H
 from enxuto.radar.grid import FRAME_INTERVAL
 from enxuto.weather.series import HOUR
@@ -30,14 +30,18 @@ def select_rain_rates(
 ) -> FloatArray:
     """Return mm/h with shape (slots, spots). It is NaN without a source and after `sources.now`."""
     readings_mm = sources.stations.variables.precipitation_mm
-    radar_mm_h = _remove_clutter(_extend_latest_frame(sources), selector, readings_mm)
+    radar_mm_h = _extend_latest_frame(sources)
+    radar_mm_h[_find_clutter(radar_mm_h, selector, readings_mm)] = 0.0
     near_station_mm = selector.select_nearest(readings_mm, NEAR_STATION_RADIUS_KM)
     far_station_mm = selector.select_nearest(readings_mm, FAR_STATION_RADIUS_KM)
-    rates_mm_h = coalesce_arrays(
-        near_station_mm[:, np.newaxis] * _compute_timing_weights(radar_mm_h),
-        radar_mm_h,
-        coalesce_arrays(far_station_mm, ensemble_rain_mm)[:, np.newaxis],
-    ).reshape(-1, len(sources.positions))
+
+    # In place, because each copy takes 35 MB in a calibration of 500 spots.
+    rates_mm_h = _compute_timing_weights(radar_mm_h)
+    rates_mm_h *= near_station_mm[:, np.newaxis]
+    for fallback in (radar_mm_h, far_station_mm[:, np.newaxis], ensemble_rain_mm[:, np.newaxis]):
+        np.copyto(rates_mm_h, fallback, where=np.isnan(rates_mm_h))
+
+    rates_mm_h = rates_mm_h.reshape(-1, len(sources.positions))
     is_future = [time - FRAME_INTERVAL >= sources.now for time in sources.radar.times]
     rates_mm_h[is_future] = np.nan
     return rates_mm_h
@@ -52,13 +56,13 @@ def _extend_latest_frame(sources: WeatherSources) -> FloatArray:
     return rates_mm_h.reshape(-1, SLOTS_PER_HOUR, len(sources.positions))
 
 
-def _remove_clutter(
+def _find_clutter(
     radar_mm_h: FloatArray, selector: StationSelector, readings_mm: FloatArray
-) -> FloatArray:
+) -> BoolArray:
     latest_readings_mm = carry_forward(readings_mm.T, STATION_LAG_HOURS).T
     nearby_rain_mm = selector.compute_maximum(latest_readings_mm, FAR_STATION_RADIUS_KM)
     is_confirmed = nearby_rain_mm[:, np.newaxis] >= MIN_CONFIRMING_RAIN_MM
-    return np.where((radar_mm_h < CLUTTER_THRESHOLD_MM_H) & ~is_confirmed, 0.0, radar_mm_h)
+    return (radar_mm_h < CLUTTER_THRESHOLD_MM_H) & ~is_confirmed
 
 
 def _compute_timing_weights(radar_mm_h: FloatArray) -> FloatArray:
