@@ -22,10 +22,9 @@ def split_commas(values: list[str]) -> list[str]:
 
 
 SpotIdsQuery = Annotated[
-    list[UUID],
+    tuple[UUID, ...],
     Query(
         alias="spotIds",
-        default_factory=list,
         max_length=MAX_SPOT_ID_COUNT,
         description="Comma-separated or repeated. All active spots when omitted.",
     ),
@@ -35,7 +34,7 @@ SpotIdsQuery = Annotated[
 
 @router.get("/estimates", response_model=list[EstimateResponse])
 def list_estimates(
-    request: Request, session_factory: SessionFactoryDependency, spot_ids: SpotIdsQuery
+    request: Request, session_factory: SessionFactoryDependency, spot_ids: SpotIdsQuery = ()
 ) -> Response:
     now = datetime.now(UTC)
     if spot_ids:
