@@ -3,11 +3,13 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
+from zoneinfo import ZoneInfo
 
 import numpy as np
 from numpy.typing import NDArray
 
 EARTH_RADIUS_KM = 6371.0
+LISBON_TIME_ZONE = ZoneInfo("Europe/Lisbon")
 
 
 class Position(NamedTuple):

@@ -23,6 +23,7 @@ from enxuto.settings import Settings, load_settings
 from enxuto.spots import routes as spot_routes
 from enxuto.suggestions import routes as suggestion_routes
 from enxuto.suggestions.submission import create_suggestion_limiter
+from enxuto.widgets import routes as widget_routes
 
 ROUTERS = [
     health.router,
@@ -37,6 +38,7 @@ ROUTERS = [
     report_routes.router,
     report_admin_routes.router,
     photo_routes.router,
+    widget_routes.router,
 ]
 # These hold no connection after their handler returns, and must not queue behind uploads.
 UNLIMITED_ROUTERS = [health.router, spot_routes.router, estimate_routes.router]

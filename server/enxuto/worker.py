@@ -5,7 +5,6 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
 from enum import IntEnum
-from zoneinfo import ZoneInfo
 
 from apscheduler.schedulers.background import BackgroundScheduler
 from sqlalchemy import func, select
@@ -13,6 +12,7 @@ from sqlalchemy import func, select
 from enxuto.calibration.service import calibrate_spots
 from enxuto.database import SessionFactory
 from enxuto.estimates.service import refresh_estimates
+from enxuto.geography import LISBON_TIME_ZONE
 from enxuto.reports.cleanup import delete_expired_report_data
 from enxuto.settings import Settings
 from enxuto.suggestions.cleanup import erase_suggestion_device_hashes
@@ -66,7 +66,7 @@ def run_calibration_job(session_factory: SessionFactory) -> None:
 def create_scheduler(session_factory: SessionFactory, settings: Settings) -> BackgroundScheduler:
     """Return a scheduler whose interval jobs also run as soon as the caller starts it."""
     scheduler = BackgroundScheduler(
-        timezone=ZoneInfo("Europe/Lisbon"),
+        timezone=LISBON_TIME_ZONE,
         # An overdue job runs once, however late. By default it is skipped after one second.
         job_defaults={"coalesce": True, "misfire_grace_time": None},
     )

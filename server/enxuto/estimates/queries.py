@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, case, func, select
 from sqlalchemy.orm import Session
 
+from enxuto.estimates.computation import SpotEstimates
 from enxuto.estimates.models import Estimate
 from enxuto.estimates.schemas import EstimateResponse
 from enxuto.response_cache import aggregate_version
@@ -42,3 +43,15 @@ def find_estimate(session: Session, spot_id: UUID) -> EstimateResponse | None:
     """Return the estimate that applies now, or None if the spot is inactive or has none yet."""
     estimate_json = session.scalar(JSON_QUERY.where(Spot.id == spot_id), {"now": datetime.now(UTC)})
     return EstimateResponse.model_validate_json(estimate_json) if estimate_json else None
+
+
+def find_spot_estimates(session: Session, spot_id: UUID) -> SpotEstimates | None:
+    """Return the spot's estimates with and without its report, or None if it has none yet."""
+    row = session.get(Estimate, spot_id)
+    if row is None:
+        return None
+    parse_estimate = EstimateResponse.model_validate_json
+    return SpotEstimates(
+        modelled=parse_estimate(row.modelled_json),
+        reported=parse_estimate(row.reported_json) if row.reported_json else None,
+    )
