@@ -28,6 +28,9 @@ module.exports = {
   },
   plugins: [
     './plugins/withRequiredSettings',
+    './plugins/withoutPushEntitlement',
+    ['expo-notifications', { icon: './assets/icons/notification.png', color: '#F5C518' }],
+    'expo-background-task',
     'expo-router',
     'expo-font',
     'expo-localization',

@@ -10,6 +10,16 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('./fakeNotifications').notificationsModule,
+);
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
 
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ getCamera: jest.fn() }));
 jest.requireActual('react-native').UIManager.hasViewManagerConfig = (name) =>

@@ -6,6 +6,7 @@ import { resetPersistedStores } from '@/core/storage/persistedStores';
 
 import { setLocationPermission, setSystemLocale } from './device';
 import { NOW } from './factories';
+import { resetNotificationCenter } from './fakeNotifications';
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
@@ -15,6 +16,7 @@ beforeEach(async () => {
   await resetPersistedStores();
   await AsyncStorage.clear();
   jest.clearAllMocks();
+  resetNotificationCenter();
   setSystemLocale();
   setLocationPermission(false);
 });

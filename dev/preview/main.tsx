@@ -4,6 +4,11 @@ import { registerRootComponent } from 'expo';
 
 import { createPreviewAdapters } from './createPreviewAdapters';
 import { DevelopmentApp } from '../DevelopmentApp';
+import { FakePushGateway } from '../stand-ins/FakePushGateway';
 
-const adapters = createPreviewAdapters();
+const pushGateway = new FakePushGateway();
+// Call `emitTestMessage()` in the browser's console.
+Object.assign(globalThis, { emitTestMessage: () => pushGateway.emitTestMessage() });
+
+const adapters = createPreviewAdapters(pushGateway);
 registerRootComponent(() => <DevelopmentApp adapters={adapters} />);

@@ -1,3 +1,4 @@
+import { useAlertsStore } from './stores/alertsStore';
 import { useDeviceStore } from './stores/deviceStore';
 import { useFavouritesStore } from './stores/favouritesStore';
 import { useLocationStore } from './stores/locationStore';
@@ -10,6 +11,7 @@ type PersistedStore = {
 };
 
 const persistedStores: PersistedStore[] = [
+  useAlertsStore,
   useDeviceStore,
   useFavouritesStore,
   useLocationStore,

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { AlertList } from '@/features/alerts/components/AlertList';
 import { LastUpdatedNotice } from '@/features/estimates/components/LastUpdatedNotice';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenContent } from '@/shared/components/ScreenContent';
@@ -17,6 +18,7 @@ export function FavouritesScreen() {
       <ScreenContent onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <LastUpdatedNotice />
         <FavouriteSpots />
+        <AlertList />
       </ScreenContent>
     </Screen>
   );

@@ -1,16 +1,20 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 
+import { MessageBanner } from '@/features/alerts/components/MessageBanner';
+import { useAlertRescheduling } from '@/features/alerts/hooks/useAlertRescheduling';
 import { usePositionRefresh } from '@/features/location/hooks/usePositionRefresh';
 
 /** The root stack, and the hooks that run for as long as the app is open. */
 export function RootNavigator() {
+  useAlertRescheduling();
   usePositionRefresh();
 
   return (
     <>
       <StatusBar style="light" />
       <Stack screenOptions={{ headerShown: false }} />
+      <MessageBanner />
     </>
   );
 }

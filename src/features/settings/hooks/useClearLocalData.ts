@@ -1,12 +1,16 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
+import { useAdapters } from '@/core/adapters/useAdapters';
 import { persistOptions } from '@/core/api/queryPersistence';
 import { resetPersistedStores } from '@/core/storage/persistedStores';
+import { cancelAllAlerts } from '@/features/alerts/alertScheduling';
 
 export function useClearLocalData(): UseMutationResult<void, Error, void> {
+  const adapters = useAdapters();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async () => {
+      await cancelAllAlerts(adapters.notificationScheduler);
       await resetPersistedStores();
       // Not awaited: the promise also waits for the refetch of the screens that are mounted.
       void queryClient.resetQueries();

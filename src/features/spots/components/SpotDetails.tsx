@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { useLocationStore } from '@/core/storage/stores/locationStore';
+import { AlertControl } from '@/features/alerts/components/AlertControl';
 import { ConditionCard } from '@/features/estimates/components/ConditionCard';
 import { DryChanceChart } from '@/features/estimates/components/DryChanceChart';
 import { LastUpdatedNotice } from '@/features/estimates/components/LastUpdatedNotice';
@@ -44,7 +45,9 @@ export function SpotDetails({ spot, allSpots }: Props) {
         </AppText>
       </View>
       <LastUpdatedNotice />
-      <ConditionCard condition={spot.condition} position={spot} />
+      <ConditionCard condition={spot.condition} position={spot}>
+        <AlertControl spot={spot} />
+      </ConditionCard>
       {hourly.length > 0 && (
         <>
           <Section title={t('estimates.dryChanceTitle')}>
