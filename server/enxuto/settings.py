@@ -1,5 +1,6 @@
 """Typed settings, read from environment variables."""
 
+import re
 from typing import TypeVar
 
 from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator
@@ -28,7 +29,7 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     admin_secret: SecretStr = Field(
-        min_length=32, description="a random string of at least 32 characters"
+        min_length=32, description="a random string of at least 32 ASCII characters without spaces"
     )
     ipma_stations_url: HttpUrl = Field(
         default=HttpUrl(IPMA_STATIONS_URL),
@@ -42,6 +43,14 @@ class Settings(DatabaseSettings):
     translation_api_url: HttpUrl | None = Field(
         default=None, description="the origin of a LibreTranslate server"
     )
+
+    @field_validator("admin_secret")
+    @classmethod
+    def validate_characters(cls, admin_secret: SecretStr) -> SecretStr:
+        # Android's HTTP client refuses non-ASCII header values, and the app trims the input.
+        if not re.fullmatch(r"[!-~]+", admin_secret.get_secret_value()):
+            raise ValueError("admin_secret must consist of visible ASCII characters")
+        return admin_secret
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

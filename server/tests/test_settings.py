@@ -20,7 +20,13 @@ def test_missing_setting_exits_with_one_line_that_names_it(monkeypatch, name):
 
 @pytest.mark.parametrize(
     ("name", "value"),
-    [("ADMIN_SECRET", "s" * 31), ("DATABASE_URL", "sqlite://"), ("ENSEMBLE_API_URL", "ensemble")],
+    [
+        ("ADMIN_SECRET", "s" * 31),
+        ("ADMIN_SECRET", "ação" * 8),
+        ("ADMIN_SECRET", "s" * 32 + " "),
+        ("DATABASE_URL", "sqlite://"),
+        ("ENSEMBLE_API_URL", "ensemble"),
+    ],
 )
 def test_invalid_setting_exits_with_its_name(monkeypatch, name, value):
     monkeypatch.setenv(name, value)

@@ -4,7 +4,6 @@ from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from pydantic import SecretStr
 
 from enxuto.main import build_api
 from tests.concurrency import run_concurrently
@@ -60,15 +59,6 @@ def test_invalid_authorization_header_is_refused(client, settings, template):
     header = template.format(settings.admin_secret.get_secret_value()).encode()
 
     assert client.get("/admin/session", headers={"Authorization": header}).status_code == 401
-
-
-def test_non_ascii_secret_is_accepted_as_utf_8(app, client, settings):
-    secret = "ação" * 8
-    app.state.settings = settings.model_copy(update={"admin_secret": SecretStr(secret)})
-
-    response = client.get("/admin/session", headers={"Authorization": f"Bearer {secret}".encode()})
-
-    assert response.status_code == 204
 
 
 def test_admin_response_is_not_cacheable(admin_client):
