@@ -9,3 +9,6 @@ export type HourlyForecast = Schemas['HourlyForecast'];
 export type GroundState = Schemas['GroundState'];
 export type Report = Schemas['ReportResponse'];
 export type ReportTag = Schemas['ReportTag'];
+export type Suggestion = Schemas['SuggestionResponse'];
+export type FlaggedReport = Schemas['FlaggedReportResponse'];
+export type ProviderStatus = Schemas['ProviderStatusResponse'];

@@ -14,6 +14,7 @@ export type UnitFormatters = {
   formatRain: (millimetres: number) => string;
   formatDistance: (metres: number) => string;
   formatPercent: (fraction: number) => string;
+  formatFactor: (factor: number) => string;
 };
 
 function roundToTen(value: number): number {
@@ -39,10 +40,12 @@ export function createUnitFormatters(
   const formatHundredths = createFormatter(2);
   const percentFormat = new Intl.NumberFormat(intlLocale, { style: 'percent' });
   const formatPercent = (fraction: number) => percentFormat.format(fraction);
+  const formatFactor = (factor: number) => `×${formatHundredths(factor)}`;
 
   if (unitSystem === 'imperial') {
     return {
       formatPercent,
+      formatFactor,
       formatTemperature: (celsius) =>
         t('units.fahrenheit', { value: formatInteger(celsius * 1.8 + 32) }),
       formatWindSpeed: (kilometresPerHour) =>
@@ -63,6 +66,7 @@ export function createUnitFormatters(
   }
   return {
     formatPercent,
+    formatFactor,
     formatTemperature: (celsius) => t('units.celsius', { value: formatInteger(celsius) }),
     formatWindSpeed: (kilometresPerHour) =>
       t('units.kilometresPerHour', { value: formatInteger(kilometresPerHour) }),

@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { colors, spacing } from '@/shared/theme/tokens';
 
@@ -44,10 +44,13 @@ export function Row({
   );
 }
 
-export function ButtonRow({ onPress, ...rowProps }: RowProps & { onPress: () => void }) {
+type ButtonRowProps = RowProps & { onPress: () => void; children?: ReactNode };
+
+export function ButtonRow({ onPress, children, ...rowProps }: ButtonRowProps) {
   return (
     <Touchable onPress={onPress}>
       <Row {...rowProps}>
+        {children}
         <ChevronRight size={18} color={colors.secondaryText} />
       </Row>
     </Touchable>
@@ -71,6 +74,22 @@ export function RadioRow({ isSelected, onPress, ...rowProps }: RadioRowProps) {
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress}>
       <Row {...rowProps}>{isSelected && <Check size={20} color={colors.accent} />}</Row>
     </Touchable>
+  );
+}
+
+type SwitchRowProps = RowProps & { value: boolean; onValueChange: (value: boolean) => void };
+
+export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps) {
+  return (
+    <Row {...rowProps}>
+      <Switch
+        aria-label={rowProps.title}
+        value={value}
+        onValueChange={onValueChange}
+        trackColor={{ false: colors.muted, true: colors.accent }}
+        thumbColor={colors.text}
+      />
+    </Row>
   );
 }
 

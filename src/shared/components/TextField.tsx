@@ -5,6 +5,7 @@ import { countCodePoints } from '@/shared/text';
 import { colors, radii, spacing } from '@/shared/theme/tokens';
 
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 type Props = Omit<TextInputProps, 'style' | 'maxLength'> & {
   label: string;
@@ -47,11 +48,7 @@ export function TextField({
           </AppText>
         )}
       </View>
-      {errorMessage !== undefined && (
-        <AppText role="alert" variant="label" color="danger">
-          {errorMessage}
-        </AppText>
-      )}
+      <FieldError message={errorMessage} />
     </View>
   );
 }

@@ -10,6 +10,7 @@ export const colors = {
   secondaryText: '#A3A39E',
   /** Actions, selection and section labels; never a ground state. */
   accent: '#F5C518',
+  success: '#32D74B',
   danger: '#FF5A5F',
   dry: '#32D74B',
   damp: '#FFE680',

@@ -2,15 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import * as Linking from 'expo-linking';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { Switch } from 'react-native';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { useLocationStore } from '@/core/storage/stores/locationStore';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
-import { Row } from '@/shared/components/Row';
+import { SwitchRow } from '@/shared/components/Row';
 import { RowGroup } from '@/shared/components/RowGroup';
-import { colors } from '@/shared/theme/tokens';
 
 import { disableLocation, enableLocation } from '../position';
 
@@ -31,19 +29,13 @@ export function LocationSetting() {
   return (
     <>
       <RowGroup>
-        <Row
+        <SwitchRow
           icon={LocateFixed}
           title={t('location.useLocation')}
           description={t('location.reason')}
-        >
-          <Switch
-            aria-label={t('location.useLocation')}
-            value={isEnabled || request.isPending}
-            onValueChange={handleValueChange}
-            trackColor={{ false: colors.muted, true: colors.accent }}
-            thumbColor={colors.text}
-          />
-        </Row>
+          value={isEnabled || request.isPending}
+          onValueChange={handleValueChange}
+        />
       </RowGroup>
       {request.data?.status === 'unavailable' && (
         <Notice icon={LocateOff} message={t('location.unavailable')} />

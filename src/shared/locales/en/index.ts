@@ -4,6 +4,7 @@ import { common } from './common';
 import { credits } from './credits';
 import { estimates } from './estimates';
 import { favourites } from './favourites';
+import { forms } from './forms';
 import { location } from './location';
 import { map } from './map';
 import { photos } from './photos';
@@ -21,6 +22,7 @@ import { widgets } from './widgets';
 
 export const en = {
   common,
+  forms,
   tabs,
   time,
   units,
