@@ -1,1 +1,16 @@
-export const suggestions = {};
+export const suggestions = {
+  title: 'Suggest a spot',
+  pinHint: 'Tap the map or drag the pin.',
+  position: 'Latitude, longitude',
+  positionInvalid: 'Type two numbers, like %{example}',
+  outsideRegion: 'That’s outside the Lisbon area that our weather data covers.',
+  nearbySpot: '%{name} is already on the map, %{distance} from this pin.',
+  name: 'Name',
+  surface: 'Surface',
+  cover: 'Cover',
+  note: 'Note (optional)',
+  send: 'Send suggestion',
+  sentTitle: 'Sent for review',
+  sentMessage: 'Thanks! It shows up on the map once it’s approved.',
+  done: 'Done',
+};

@@ -1,0 +1,49 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import type { MapHandle } from '@/core/adapters/map/MapAdapter';
+import { useAdapters } from '@/core/adapters/useAdapters';
+import { useLocalizer } from '@/core/i18n/useLocalizer';
+import type { Coordinate } from '@/shared/geography';
+import { useIsMotionReduced } from '@/shared/hooks/useIsMotionReduced';
+import { colors, radii } from '@/shared/theme/tokens';
+
+const STREET_ZOOM = 15;
+
+// The map takes every touch that starts on it, so it must leave room to scroll the screen.
+const WINDOW_HEIGHT_FRACTION = 0.28;
+
+type Props = {
+  position: Coordinate;
+  /** The camera moves here whenever the latitude or longitude changes. */
+  center: Coordinate;
+  pinLabel: string;
+  onMove?: (position: Coordinate) => void;
+};
+
+/** A framed street map with one pin at `position`. */
+export function PositionMap({ position, center: { lat, lon }, pinLabel, onMove }: Props) {
+  const { t } = useLocalizer();
+  const { MapView } = useAdapters().map;
+  const { height } = useWindowDimensions();
+  const isAnimated = !useIsMotionReduced();
+  const mapRef = useRef<MapHandle>(null);
+
+  useEffect(() => {
+    mapRef.current?.moveCamera({ center: { lat, lon }, zoom: STREET_ZOOM }, { isAnimated });
+  }, [lat, lon, isAnimated]);
+
+  return (
+    <MapView
+      ref={mapRef}
+      label={t('tabs.map')}
+      initialCamera={{ center: { lat, lon }, zoom: STREET_ZOOM }}
+      locationPin={{ coordinate: position, label: pinLabel, onMove }}
+      style={[styles.map, { height: Math.round(height * WINDOW_HEIGHT_FRACTION) }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.border },
+});

@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Send from 'lucide-react-native/icons/send';
+import { useForm } from 'react-hook-form';
+
+import { constraints } from '@/core/api/generated/constraints';
+import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { Button } from '@/shared/components/Button';
+import { Screen } from '@/shared/components/Screen';
+import { ScreenContent } from '@/shared/components/ScreenContent';
+import { ScreenFooter } from '@/shared/components/ScreenFooter';
+import { StatusMessage } from '@/shared/components/StatusMessage';
+import { FormTextField } from '@/shared/forms/FormTextField';
+import { navigateBack } from '@/shared/navigation';
+
+import { BasicSpotForm } from './BasicSpotForm';
+import { LISBON_CENTRE, parsePosition } from '../position';
+import { useSendSuggestion } from '../queries';
+import { createBasicSpotValues, createSuggestionSchema } from '../suggestionForm';
+
+export function SuggestScreen() {
+  const { t } = useLocalizer();
+  const { lat, lon } = useLocalSearchParams<{ lat?: string; lon?: string }>();
+  const initialPosition = parsePosition(`${lat} ${lon}`) ?? LISBON_CENTRE;
+  const mutation = useSendSuggestion();
+  const form = useForm({
+    resolver: zodResolver(createSuggestionSchema(t)),
+    defaultValues: { ...createBasicSpotValues(initialPosition), note: '' },
+  });
+
+  if (mutation.isSuccess) {
+    return (
+      <Screen>
+        <ScreenContent>
+          <StatusMessage
+            icon={Check}
+            title={t('suggestions.sentTitle')}
+            message={t('suggestions.sentMessage')}
+          />
+        </ScreenContent>
+        <ScreenFooter>
+          <Button label={t('suggestions.done')} onPress={navigateBack} />
+        </ScreenFooter>
+      </Screen>
+    );
+  }
+  return (
+    <BasicSpotForm
+      title={t('suggestions.title')}
+      submitLabel={t('suggestions.send')}
+      submitIcon={Send}
+      form={form}
+      mutation={mutation}
+    >
+      <FormTextField
+        multiline
+        name="note"
+        label={t('suggestions.note')}
+        characterLimit={constraints.SuggestionRequest.note.maxLength}
+      />
+    </BasicSpotForm>
+  );
+}

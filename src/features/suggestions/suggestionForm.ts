@@ -1,0 +1,47 @@
+import * as z from 'zod';
+
+import { ApiError } from '@/core/api/ApiError';
+import { constraints } from '@/core/api/generated/constraints';
+import { coverValues, surfaceValues } from '@/core/api/generated/schema';
+import type { Translator } from '@/core/i18n/translator';
+import { createLineSchema, createTextSchema } from '@/shared/forms/textSchemas';
+import type { Coordinate } from '@/shared/geography';
+
+import { formatPosition, isInRegion, LISBON_CENTRE, parsePosition } from './position';
+
+/** The rules of the fields that a suggestion has in common with a spot. */
+export function createBasicSpotSchema(t: Translator) {
+  const formatMessage = t('suggestions.positionInvalid', {
+    example: formatPosition(LISBON_CENTRE),
+  });
+  return z.object({
+    position: z
+      .string()
+      .transform(parsePosition)
+      .pipe(z.object({ lat: z.number(), lon: z.number() }, formatMessage))
+      .refine(isInRegion, t('suggestions.outsideRegion')),
+    name: createLineSchema(constraints.SpotFields.name, t),
+    surface: z.enum(surfaceValues),
+    covered: z.enum(coverValues),
+  });
+}
+
+export type BasicSpotValues = z.input<ReturnType<typeof createBasicSpotSchema>>;
+
+export function createBasicSpotValues(position: Coordinate): BasicSpotValues {
+  return { position: formatPosition(position), name: '', surface: 'concrete', covered: 'no' };
+}
+
+export function createSuggestionSchema(t: Translator) {
+  return createBasicSpotSchema(t)
+    .extend({ note: createTextSchema(constraints.SuggestionRequest.note, t) })
+    .transform(({ position, note, ...fields }) => ({ ...fields, ...position, note: note || null }));
+}
+
+/** The names of the fields of `formValues` that the server refused with `error`. */
+export function getRefusedFieldNames(error: Error, formValues: BasicSpotValues): string[] {
+  const requestFieldNames = error instanceof ApiError ? error.fields : [];
+  return requestFieldNames
+    .map((name) => (name === 'lat' || name === 'lon' ? 'position' : name))
+    .filter((name) => name in formValues);
+}
