@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { UNIT_SYSTEMS } from '@/core/i18n/unitFormatters';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { useSettingsStore } from '@/core/storage/stores/settingsStore';
+import { AdminSetting } from '@/features/admin/components/AdminSetting';
 import { LocationSetting } from '@/features/location/components/LocationSetting';
 import { AppText } from '@/shared/components/AppText';
 import { ButtonRow, RadioRow } from '@/shared/components/Row';
@@ -64,6 +65,7 @@ export function SettingsScreen() {
           </RowGroup>
         </Section>
         <Section title={t('settings.data')}>
+          <AdminSetting />
           <ClearDataSetting />
         </Section>
         <AppText variant="caption" color="secondaryText" style={styles.version}>

@@ -4,6 +4,7 @@ import { useAdapters } from '@/core/adapters/useAdapters';
 import { persistOptions } from '@/core/api/queryPersistence';
 import { resetPersistedStores } from '@/core/storage/persistedStores';
 import { cancelAllAlerts } from '@/features/alerts/alertScheduling';
+import { lockAdmin } from '@/features/admin/session';
 
 export function useClearLocalData(): UseMutationResult<void, Error, void> {
   const adapters = useAdapters();
@@ -11,6 +12,7 @@ export function useClearLocalData(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
       await cancelAllAlerts(adapters.notificationScheduler);
+      await lockAdmin(adapters.secretStorage);
       await resetPersistedStores();
       // Not awaited: the promise also waits for the refetch of the screens that are mounted.
       void queryClient.resetQueries();

@@ -1,0 +1,1 @@
+export { ProviderStatusScreen as default } from '@/features/admin/components/ProviderStatusScreen';

@@ -1,0 +1,1 @@
+export { FlaggedReportsScreen as default } from '@/features/admin/components/FlaggedReportsScreen';

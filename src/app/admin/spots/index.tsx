@@ -1,0 +1,1 @@
+export { AdminSpotListScreen as default } from '@/features/admin/components/AdminSpotListScreen';

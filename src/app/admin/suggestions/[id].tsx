@@ -1,0 +1,1 @@
+export { ApproveSuggestionScreen as default } from '@/features/admin/components/ApproveSuggestionScreen';

@@ -1,0 +1,1 @@
+export { SuggestionQueueScreen as default } from '@/features/admin/components/SuggestionQueueScreen';
