@@ -25,8 +25,9 @@ class LatestPhoto:
 def find_latest_photo(session: Session, spot_id: UUID, now: datetime) -> LatestPhoto | None:
     """Return the first photo of the spot's newest report that has one."""
     query = (
-        select(Photo, Report.observed_at)
+        select(Photo, Report.observed_at, PhotoFile.thumbnail_jpeg)
         .join_from(Report, Photo)
+        .outerjoin(Photo.file)
         .where(Report.spot_id == spot_id, Photo.position == 0)
         .order_by(Report.observed_at.desc(), Report.id.desc())
         .limit(1)
@@ -34,15 +35,12 @@ def find_latest_photo(session: Session, spot_id: UUID, now: datetime) -> LatestP
     row = session.execute(query).one_or_none()
     if row is None:
         return None
-    photo, observed_at = row
-    thumbnail = _find_thumbnail(session, photo) if now < photo.expires_at else None
+    photo, observed_at, jpeg = row
+    thumbnail = _describe_thumbnail(photo, jpeg) if jpeg and now < photo.expires_at else None
     return LatestPhoto(observed_at, photo.expires_at, thumbnail)
 
 
-def _find_thumbnail(session: Session, photo: Photo) -> WidgetPhoto | None:
-    jpeg = session.scalar(select(PhotoFile.thumbnail_jpeg).where(PhotoFile.photo_id == photo.id))
-    if jpeg is None:
-        return None
+def _describe_thumbnail(photo: Photo, jpeg: bytes) -> WidgetPhoto:
     with Image.open(BytesIO(jpeg)) as image:
         return WidgetPhoto(
             id=photo.id,
