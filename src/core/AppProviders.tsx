@@ -11,7 +11,7 @@ import { navigationTheme } from '@/shared/theme/navigationTheme';
 import { HEADLINE_FONT_FAMILY } from '@/shared/theme/tokens';
 
 import { queryClient } from './api/queryClient';
-import { persistOptions } from './api/queryPersistence';
+import { createPersistOptions } from './api/queryPersistence';
 import { LocalizerProvider } from './i18n/LocalizerProvider';
 import { startConnectivityTracking } from './network/connectivity';
 import { hydratePersistedStores } from './storage/persistedStores';
@@ -24,6 +24,7 @@ type Props = { children: ReactNode };
 export function AppProviders({ children }: Props) {
   const [isFontLoaded, fontError] = useFonts({ [HEADLINE_FONT_FAMILY]: Fraunces_700Bold });
   const [isHydrated, setIsHydrated] = useState(false);
+  const [persistOptions] = useState(createPersistOptions);
   const isReady = isHydrated && (isFontLoaded || fontError !== null);
 
   useEffect(() => startConnectivityTracking(), []);

@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { queryClient } from '@/core/api/queryClient';
-import { persistOptions } from '@/core/api/queryPersistence';
+import { deletePersistedQueries } from '@/core/api/queryPersistence';
 import { getCurrentLocalizer } from '@/core/i18n/localizer';
 import { LocalizerContext } from '@/core/i18n/useLocalizer';
 import { Button } from '@/shared/components/Button';
@@ -17,7 +17,7 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps) {
   // A malformed cached response would fail the next render too.
   async function clearCacheAndRetry() {
     queryClient.clear();
-    await persistOptions.persister.removeClient();
+    await deletePersistedQueries();
     await retry();
   }
 

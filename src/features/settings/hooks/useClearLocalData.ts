@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import { useAdapters } from '@/core/adapters/useAdapters';
-import { persistOptions } from '@/core/api/queryPersistence';
+import { deletePersistedQueries } from '@/core/api/queryPersistence';
 import { resetPersistedStores } from '@/core/storage/persistedStores';
 import { cancelAllAlerts } from '@/features/alerts/alertScheduling';
 import { lockAdmin } from '@/features/admin/session';
@@ -16,7 +16,7 @@ export function useClearLocalData(): UseMutationResult<void, Error, void> {
       await resetPersistedStores();
       // Not awaited: the promise also waits for the refetch of the screens that are mounted.
       void queryClient.resetQueries();
-      await persistOptions.persister.removeClient();
+      await deletePersistedQueries();
     },
   });
 }
