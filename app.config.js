@@ -40,6 +40,16 @@ module.exports = {
       { backgroundColor: BACKGROUND_COLOR, image: './assets/icons/splash.png', imageWidth: 160 },
     ],
     [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Enxuto uses the camera for photos of the ground. Faces are blurred on your phone.',
+        photosPermission:
+          'Enxuto adds the photos you pick to your report. Faces are blurred on your phone.',
+        microphonePermission: false,
+      },
+    ],
+    [
       'expo-location',
       {
         locationWhenInUsePermission:

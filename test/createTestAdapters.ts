@@ -4,15 +4,20 @@ import {
   localNotificationScheduler,
   localPushGateway,
 } from '@/core/adapters/notifications/localNotifications';
+import { nativePhotoStorage } from '@/core/adapters/photoStorage/nativePhotoStorage';
 
+import { fakeImageCodec } from './photos';
 import { createMemorySecretStorage } from '../dev/stand-ins/createMemorySecretStorage';
 
 export function createTestAdapters() {
   return {
+    faceDetector: { detectFaces: jest.fn(async () => []) },
+    imageCodec: { ...fakeImageCodec },
     map: { MapView: GoogleMapView },
     backgroundTask: nativeBackgroundTask,
     notificationScheduler: localNotificationScheduler,
     pushGateway: localPushGateway,
+    photoStorage: { ...nativePhotoStorage },
     secretStorage: createMemorySecretStorage(),
   };
 }

@@ -19,7 +19,12 @@ export function createPendingPromise() {
 export function installFakeApi(routes = {}) {
   const api = {
     requests: [],
-    routes: { 'GET /spots': [createSpot()], 'GET /estimates': [createEstimate()], ...routes },
+    routes: {
+      'GET /spots': [createSpot()],
+      'GET /estimates': [createEstimate()],
+      'GET /spots/monsanto/reports': { items: [], nextCursor: null },
+      ...routes,
+    },
   };
   global.fetch = async (request) => {
     api.requests.push(request);

@@ -1,15 +1,21 @@
 import type { Adapters } from './Adapters';
 import { nativeBackgroundTask } from './backgroundTask/nativeBackgroundTask';
+import { nativeFaceDetector } from './faceDetector/nativeFaceDetector';
+import { nativeImageCodec } from './imageCodec/nativeImageCodec';
 import { GoogleMapView } from './map/GoogleMapView';
 import { localNotificationScheduler, localPushGateway } from './notifications/localNotifications';
+import { nativePhotoStorage } from './photoStorage/nativePhotoStorage';
 import { nativeSecretStorage } from './secretStorage/nativeSecretStorage';
 
 export function createNativeAdapters(): Adapters {
   return {
+    faceDetector: nativeFaceDetector,
+    imageCodec: nativeImageCodec,
     map: { MapView: GoogleMapView },
     backgroundTask: nativeBackgroundTask,
     notificationScheduler: localNotificationScheduler,
     pushGateway: localPushGateway,
+    photoStorage: nativePhotoStorage,
     secretStorage: nativeSecretStorage,
   };
 }

@@ -1,7 +1,9 @@
 import { useAlertsStore } from './stores/alertsStore';
 import { useDeviceStore } from './stores/deviceStore';
 import { useFavouritesStore } from './stores/favouritesStore';
+import { useHiddenReportsStore } from './stores/hiddenReportsStore';
 import { useLocationStore } from './stores/locationStore';
+import { useReportQueueStore } from './stores/reportQueueStore';
 import { useSettingsStore } from './stores/settingsStore';
 
 type PersistedStore = {
@@ -14,7 +16,9 @@ const persistedStores: PersistedStore[] = [
   useAlertsStore,
   useDeviceStore,
   useFavouritesStore,
+  useHiddenReportsStore,
   useLocationStore,
+  useReportQueueStore,
   useSettingsStore,
 ];
 

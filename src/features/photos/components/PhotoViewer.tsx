@@ -1,13 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { IconButton } from '@/shared/components/IconButton';
 
 import { PhotoImage } from './PhotoImage';
-import { PhotoModal } from './PhotoModal';
+import { PhotoFrame } from './PhotoFrame';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
 
@@ -25,7 +25,8 @@ export function PhotoViewer({ uris, initialIndex, onClose }: Props) {
   }
 
   return (
-    <PhotoModal
+    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={t('photos.position', { number: visibleIndex + 1, total: uris.length })} onRequestClose={onClose}>
+<PhotoFrame
       index={visibleIndex}
       photoCount={uris.length}
       onClose={onClose}
@@ -70,7 +71,7 @@ export function PhotoViewer({ uris, initialIndex, onClose }: Props) {
         )}
         style={styles.list}
       />
-    </PhotoModal>
+    </PhotoFrame></Modal>
   );
 }
 

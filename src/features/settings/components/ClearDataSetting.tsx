@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { UnsentReportsWarning } from '@/features/reports/components/UnsentReportsWarning';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { Notice } from '@/shared/components/Notice';
 import { ButtonRow } from '@/shared/components/Row';
@@ -37,7 +38,9 @@ export function ClearDataSetting() {
           isBusy={isPending}
           onConfirm={() => clearLocalData(undefined, { onSettled: () => setIsConfirming(false) })}
           onCancel={() => setIsConfirming(false)}
-        />
+        >
+          <UnsentReportsWarning />
+        </ConfirmationSheet>
       )}
     </>
   );

@@ -9,6 +9,7 @@ import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { useSettingsStore } from '@/core/storage/stores/settingsStore';
 import { AdminSetting } from '@/features/admin/components/AdminSetting';
 import { LocationSetting } from '@/features/location/components/LocationSetting';
+import { UnsentReports } from '@/features/reports/components/UnsentReports';
 import { AppText } from '@/shared/components/AppText';
 import { ButtonRow, RadioRow } from '@/shared/components/Row';
 import { RowGroup } from '@/shared/components/RowGroup';
@@ -64,6 +65,7 @@ export function SettingsScreen() {
             />
           </RowGroup>
         </Section>
+        <UnsentReports />
         <Section title={t('settings.data')}>
           <AdminSetting />
           <ClearDataSetting />

@@ -3,8 +3,9 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 import { useAdapters } from '@/core/adapters/useAdapters';
 import { deletePersistedQueries } from '@/core/api/queryPersistence';
 import { resetPersistedStores } from '@/core/storage/persistedStores';
-import { cancelAllAlerts } from '@/features/alerts/alertScheduling';
 import { lockAdmin } from '@/features/admin/session';
+import { cancelAllAlerts } from '@/features/alerts/alertScheduling';
+import { deleteOrphanedPhotos } from '@/features/photos/photoCleanup';
 
 export function useClearLocalData(): UseMutationResult<void, Error, void> {
   const adapters = useAdapters();
@@ -17,6 +18,7 @@ export function useClearLocalData(): UseMutationResult<void, Error, void> {
       // Not awaited: the promise also waits for the refetch of the screens that are mounted.
       void queryClient.resetQueries();
       await deletePersistedQueries();
+      await deleteOrphanedPhotos(adapters.photoStorage);
     },
   });
 }

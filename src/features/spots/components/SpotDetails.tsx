@@ -8,6 +8,8 @@ import { DryChanceChart } from '@/features/estimates/components/DryChanceChart';
 import { LastUpdatedNotice } from '@/features/estimates/components/LastUpdatedNotice';
 import { WeatherChart } from '@/features/estimates/components/WeatherChart';
 import { WeatherCredits } from '@/features/estimates/components/WeatherCredits';
+import { RecentReports } from '@/features/reports/components/RecentReports';
+import { UnsentReports } from '@/features/reports/components/UnsentReports';
 import { AppText } from '@/shared/components/AppText';
 import { Section } from '@/shared/components/Section';
 import { computeDistanceMetres } from '@/shared/geography';
@@ -48,6 +50,7 @@ export function SpotDetails({ spot, allSpots }: Props) {
       <ConditionCard condition={spot.condition} position={spot}>
         <AlertControl spot={spot} />
       </ConditionCard>
+      <UnsentReports spotId={spot.id} />
       {hourly.length > 0 && (
         <>
           <Section title={t('estimates.dryChanceTitle')}>
@@ -58,6 +61,7 @@ export function SpotDetails({ spot, allSpots }: Props) {
           </Section>
         </>
       )}
+      <RecentReports spotId={spot.id} />
       <Section title={t('spots.gettingThere')}>
         <DirectionsCard spot={spot} />
       </Section>

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
@@ -19,20 +19,12 @@ type Props = {
   children: ReactNode;
 };
 
-/** The full-screen frame around one photo of a series. It is visible while it is mounted. */
-export function PhotoModal({ index, photoCount, hint, actions, onClose, children }: Props) {
+/** The full-screen frame around one photo of a series. */
+export function PhotoFrame({ index, photoCount, hint, actions, onClose, children }: Props) {
   const { t } = useLocalizer();
   const insets = useSafeAreaInsets();
   const title = t('photos.position', { number: index + 1, total: photoCount });
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
       <Screen>
         <ScreenHeader title={title} subtitle={hint}>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
@@ -42,7 +34,6 @@ export function PhotoModal({ index, photoCount, hint, actions, onClose, children
           {actions}
         </View>
       </Screen>
-    </Modal>
   );
 }
 

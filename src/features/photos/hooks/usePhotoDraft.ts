@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useAdapters } from '@/core/adapters/useAdapters';
+
+import { createPhotoDraftStore, type PhotoDraft } from '../photoDraft';
+
+/** A photo draft that lasts as long as the calling component. */
+export function usePhotoDraft(): PhotoDraft {
+  const adapters = useAdapters();
+  const [store] = useState(() => createPhotoDraftStore(adapters));
+
+  useEffect(() => () => void store.getState().releaseFiles(), [store]);
+
+  return useStore(store);
+}
