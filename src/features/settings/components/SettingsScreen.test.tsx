@@ -36,6 +36,14 @@ test('the credits name the weather providers', async () => {
   expect(screen.getAllByRole('link', { name: /^(IPMA|Open-Meteo)/ })).toHaveLength(2);
 });
 
+test("the privacy page discloses Google's two SDKs", async () => {
+  await renderApp('/settings');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Privacy' }));
+
+  expect(screen.getAllByText(/^Google (Maps|ML Kit)$/)).toHaveLength(2);
+});
+
 describe('clearing local data', () => {
   async function answerConfirmation(buttonName) {
     useFavouritesStore.setState({ spotIds: ['monsanto'] });

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet } from 'react-native';
 
 import { UNIT_SYSTEMS } from '@/core/i18n/unitFormatters';
@@ -58,6 +59,11 @@ export function SettingsScreen() {
         </Section>
         <Section title={t('settings.about')}>
           <RowGroup>
+            <ButtonRow
+              icon={ShieldCheck}
+              title={t('privacy.title')}
+              onPress={() => router.push('/settings/privacy')}
+            />
             <ButtonRow
               icon={Info}
               title={t('credits.title')}
