@@ -13,6 +13,7 @@ module.exports = {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['<rootDir>/test/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/resetState.ts'],
+    transform: { 'pins.+\\.png$': '<rootDir>/test/pinImageTransformer.js' },
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       // Jest does not resolve pixel-ratio suffixes.

@@ -21,6 +21,12 @@ export default defineConfig({
     launchOptions: { executablePath: findChromiumPath() },
     screenshot: 'only-on-failure',
   },
+  // One worker runs the projects in this order, so no test has written to the database before
+  // those tagged @fresh-database.
+  projects: [
+    { name: 'fresh-database', grep: /@fresh-database/ },
+    { name: 'shared-database', grepInvert: /@fresh-database/ },
+  ],
   webServer: [
     {
       command: `"${getPythonPath()}" -m dev --test-database ${DATABASE_NAME}`,

@@ -1,5 +1,6 @@
 // Drives the real map adapter through the events that the native map emits.
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import NativeAirMapsModule from 'react-native-maps/src/specs/NativeAirMapsModule';
 
 export function createMapEvent({ lat, lon }) {
@@ -30,4 +31,17 @@ export function getPin(pinId) {
 
 export function pressPin(pinId) {
   fireEvent.press(getPin(pinId), { stopPropagation: () => {} });
+}
+
+/** The name of the image that the native marker receives, such as "dry-small-ring". */
+export function getPinImageName(pinId) {
+  const { icon, image } = getPin(pinId).props;
+  return Platform.OS === 'ios' ? icon : image.uri;
+}
+
+/** Moves the time slider by one hour, as a screen reader does. */
+export function adjustTimeSlider(actionName) {
+  fireEvent(screen.getByLabelText('Forecast time'), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
 }

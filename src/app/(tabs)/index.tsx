@@ -1,1 +1,1 @@
-export { SpotListScreen as default } from '@/features/spots/components/SpotListScreen';
+export { MapScreen as default } from '@/features/map/components/MapScreen';

@@ -26,6 +26,9 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
+/** The colours of the server's radar images, from light to heavy rain. */
+export const radarColors = ['#2B6CC4', '#3F8AE0', '#5AB0FF', '#86C4FF', '#B8D4FF', '#F0E1FF'];
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radii = { control: 12, card: 16, pill: 999 } as const;

@@ -1,1 +1,18 @@
-export const map = {};
+export const map = {
+  dryCount: '%{dryCount} of %{spotCount} dry',
+  reported: 'Reported',
+  suggestSpot: 'Suggest spot',
+  overlappingSpots: 'Spots here',
+  forecastTime: 'Forecast time',
+  driestNow: 'Driest right now',
+  driestAt: 'Most spots dry at %{time}',
+  noneDrySoon: 'None dry in the next 12 h',
+  nearestDry: 'Nearest dry',
+  driesFirst: 'None dry. First to dry',
+  distanceFrom: '%{distance} from %{name}',
+  noDrySpot: 'No dry spot found',
+  noneDries: 'None dries before the forecast ends.',
+  locationReason: 'Your location finds the closest dry spot. It never leaves your phone.',
+  locationOff: 'Location is off. You can turn it on in Settings.',
+  pickStartSpot: 'Pick a start spot',
+};

@@ -1,0 +1,47 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { Card } from '@/shared/components/Card';
+import { LoadError } from '@/shared/components/LoadError';
+import { Skeleton, SkeletonBlock } from '@/shared/components/Skeleton';
+import { StatusMessage } from '@/shared/components/StatusMessage';
+import { spacing } from '@/shared/theme/tokens';
+
+type Props = { status: 'loading' | 'error' | 'ready'; onRetry: () => unknown };
+
+/** Replaces the time slider while there are no spots to show. */
+export function MapStatusCard({ status, onRetry }: Props) {
+  const { t } = useLocalizer();
+  if (status === 'loading') {
+    return (
+      <Card>
+        <Skeleton style={styles.skeleton}>
+          <SkeletonBlock width="40%" height={20} />
+          <SkeletonBlock height={40} />
+          <SkeletonBlock height={16} />
+        </Skeleton>
+      </Card>
+    );
+  }
+  return (
+    <Card style={styles.messageCard}>
+      <ScrollView alwaysBounceVertical={false}>
+        {status === 'error' ? (
+          <LoadError onRetry={onRetry} />
+        ) : (
+          <StatusMessage
+            icon={MapPinOff}
+            title={t('spots.emptyTitle')}
+            message={t('spots.emptyMessage')}
+          />
+        )}
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.sm },
+  messageCard: { flexShrink: 1, padding: 0 },
+});

@@ -1,0 +1,105 @@
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import X from 'lucide-react-native/icons/x';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { useNow } from '@/core/time/useNow';
+import { StateBadge } from '@/features/estimates/components/StateBadge';
+import { getStateAtHour } from '@/features/estimates/condition';
+import { formatDryTime } from '@/features/estimates/outlookText';
+import type { SpotWithCondition } from '@/features/spots/hooks/useSpots';
+import { AppText } from '@/shared/components/AppText';
+import { Card } from '@/shared/components/Card';
+import { IconButton } from '@/shared/components/IconButton';
+import { Touchable } from '@/shared/components/Touchable';
+import { computeDistanceMetres } from '@/shared/geography';
+import { openSpot } from '@/shared/navigation';
+import { joinDetails } from '@/shared/text';
+import { colors, spacing } from '@/shared/theme/tokens';
+
+import type { StartPoint } from '../hooks/useStartPoint';
+import type { NearestDryResult } from '../nearestDry';
+
+type Props = {
+  result: NearestDryResult;
+  startPoint: StartPoint;
+  hourOffset: number;
+  onClose: () => void;
+};
+
+export function NearestDryCard({ result, startPoint, hourOffset, onClose }: Props) {
+  const localizer = useLocalizer();
+  const { t, formatDistance } = localizer;
+  const now = useNow();
+
+  function formatStartDistance(spot: SpotWithCondition): string | null {
+    const distanceMetres = computeDistanceMetres(startPoint, spot);
+    if (distanceMetres === 0) {
+      return null;
+    }
+    const distance = formatDistance(distanceMetres);
+    const name = startPoint.nameShort;
+    return name ? t('map.distanceFrom', { distance, name }) : distance;
+  }
+
+  function renderSpot(spot: SpotWithCondition) {
+    const state = getStateAtHour(spot.condition, hourOffset);
+    const details = joinDetails([
+      result.kind === 'driesFirst' && formatDryTime(result.dryAt, now, localizer),
+      t(`spots.areas.${spot.area}`),
+      spot.covered !== 'no' && t(`spots.covers.${spot.covered}`),
+      formatStartDistance(spot),
+    ]);
+    return (
+      <Touchable onPress={() => openSpot(spot.id)} style={styles.row}>
+        <StateBadge state={state} size={40} />
+        <View style={styles.text}>
+          <AppText variant="overline" color="accent">
+            {t(result.kind === 'dry' ? 'map.nearestDry' : 'map.driesFirst')}
+          </AppText>
+          <AppText variant="bodyStrong">{spot.name}</AppText>
+          <AppText variant="label" color="secondaryText">
+            <AppText variant="labelStrong" color={state}>
+              {t(`states.${state}`)}
+            </AppText>
+            {` · ${details}`}
+          </AppText>
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Card aria-live="polite" style={styles.card}>
+      <ScrollView alwaysBounceVertical={false}>
+        {result.spot ? (
+          renderSpot(result.spot)
+        ) : (
+          <View accessible style={styles.row}>
+            <CloudRain size={32} color={colors.rain} />
+            <View style={styles.text}>
+              <AppText variant="bodyStrong">{t('map.noDrySpot')}</AppText>
+              <AppText variant="label" color="secondaryText">
+                {t(result.kind === 'noneDries' ? 'map.noneDries' : 'estimates.forecastUnavailable')}
+              </AppText>
+            </View>
+          </View>
+        )}
+      </ScrollView>
+      <IconButton icon={X} label={t('common.close')} onPress={onClose} style={styles.closeButton} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexShrink: 1, gap: 0, padding: 0 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingStart: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+  closeButton: { borderWidth: 0 },
+});

@@ -1,0 +1,155 @@
+import * as Haptics from 'expo-haptics';
+import { useState } from 'react';
+import { I18nManager, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { useNow } from '@/core/time/useNow';
+import { ChartLabel } from '@/features/estimates/components/ChartLabel';
+import type { SpotWithCondition } from '@/features/spots/hooks/useSpots';
+import { Card } from '@/shared/components/Card';
+import { applyOpacity, colors, radii, spacing } from '@/shared/theme/tokens';
+
+import { MapText } from './MapText';
+import {
+  createTimeline,
+  formatDryCount,
+  formatTimelineSummary,
+  getHourTime,
+  MAX_HOUR_OFFSET,
+} from '../timeline';
+
+const MIN_BAR_HEIGHT = 3;
+const MAX_BAR_HEIGHT = 28;
+const THUMB_SIZE = 22;
+const TICK_HOUR_OFFSETS = [3, 6, 9, 12];
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+type Props = {
+  spots: SpotWithCondition[];
+  hourOffset: number;
+  onChange: (hourOffset: number) => void;
+};
+
+/** Selects an hour from now to MAX_HOUR_OFFSET, under one bar per hour for its dry count. */
+export function TimeSlider({ spots, hourOffset, onChange }: Props) {
+  const localizer = useLocalizer();
+  const { t, formatDayTime, formatHour } = localizer;
+  const now = useNow();
+  const [width, setWidth] = useState(1);
+  const timeline = createTimeline(spots, now);
+  const maxDryCount = Math.max(...timeline.map((hour) => hour.dryCount), 1);
+  const timeLabel =
+    hourOffset === 0 ? t('time.now') : formatDayTime(getHourTime(now, hourOffset), now);
+
+  function selectHour(requestedOffset: number) {
+    const nextOffset = Math.min(Math.max(requestedOffset, 0), MAX_HOUR_OFFSET);
+    if (nextOffset !== hourOffset) {
+      void Haptics.selectionAsync();
+      onChange(nextOffset);
+    }
+  }
+
+  function selectTouchedHour({ x }: { x: number }) {
+    const distanceFromStart = I18nManager.isRTL ? width - x : x;
+    selectHour(Math.floor((distanceFromStart / width) * timeline.length));
+  }
+
+  const panGesture = Gesture.Pan()
+    .withTestId('time-slider')
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin(selectTouchedHour)
+    .onUpdate(selectTouchedHour);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <MapText variant="bodyStrong">{timeLabel}</MapText>
+        <MapText variant="label" color="secondaryText" style={styles.summary}>
+          {formatTimelineSummary(timeline, localizer)}
+        </MapText>
+      </View>
+      <GestureDetector gesture={panGesture}>
+        <View
+          accessible
+          // On iOS, `role="slider"` does not set the trait that lets VoiceOver adjust the value.
+          accessibilityRole="adjustable"
+          aria-label={t('map.forecastTime')}
+          aria-valuemin={0}
+          aria-valuemax={MAX_HOUR_OFFSET}
+          aria-valuenow={hourOffset}
+          aria-valuetext={`${timeLabel}, ${formatDryCount(spots, hourOffset, t)}`}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            selectHour(hourOffset + (nativeEvent.actionName === 'increment' ? 1 : -1))
+          }
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        >
+          <View style={styles.columns}>
+            <View style={styles.track} />
+            {timeline.map(({ dryCount }, index) => (
+              <View key={index} style={styles.column}>
+                <View
+                  style={[
+                    styles.bar,
+                    index === hourOffset && styles.selectedBar,
+                    dryCount === 0 && styles.emptyBar,
+                    {
+                      height:
+                        MIN_BAR_HEIGHT +
+                        ((MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) * dryCount) / maxDryCount,
+                    },
+                  ]}
+                />
+                <View style={[styles.thumbSlot, index === hourOffset && styles.thumb]} />
+              </View>
+            ))}
+          </View>
+          <View style={styles.ticks}>
+            <View style={styles.firstTick}>
+              <ChartLabel>{t('time.now')}</ChartLabel>
+            </View>
+            {TICK_HOUR_OFFSETS.map((offset) => (
+              <View key={offset} style={offset === MAX_HOUR_OFFSET ? styles.lastTick : styles.tick}>
+                <ChartLabel>{formatHour(getHourTime(now, offset))}</ChartLabel>
+              </View>
+            ))}
+          </View>
+        </View>
+      </GestureDetector>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingHorizontal: 14, paddingVertical: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  summary: { flexShrink: 1 },
+  columns: { flexDirection: 'row', height: MAX_BAR_HEIGHT + spacing.xs + THUMB_SIZE },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
+  bar: { width: '84%', borderRadius: spacing.xs, backgroundColor: applyOpacity(colors.dry, 0.35) },
+  selectedBar: { backgroundColor: colors.dry },
+  emptyBar: { backgroundColor: colors.raised },
+  track: {
+    position: 'absolute',
+    start: 2,
+    end: 2,
+    bottom: THUMB_SIZE / 2 - 2,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: applyOpacity(colors.muted, 0.6),
+  },
+  thumbSlot: { width: THUMB_SIZE, height: THUMB_SIZE },
+  thumb: { borderRadius: THUMB_SIZE / 2, backgroundColor: colors.accent },
+  // The flex values count columns, which centres each inner label under its hour.
+  ticks: { flexDirection: 'row', marginTop: 2 },
+  firstTick: { flex: 2, alignItems: 'flex-start' },
+  tick: { flex: 3, alignItems: 'center' },
+  lastTick: { flex: 2, alignItems: 'flex-end' },
+});
