@@ -29,7 +29,7 @@ def count_queries(app, session, respx_mock, time_machine):
             create_suggestion(session)
         recorder = Recorder()
         run_operations(app, spot_ids[0], recorder)
-        return dict(recorder.max_query_counts)
+        return dict(recorder.query_counts)
 
     return add_rows_and_count
 

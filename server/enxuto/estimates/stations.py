@@ -25,10 +25,11 @@ class StationSelector:
     def compute_median(self, readings: FloatArray, station_count: int) -> FloatArray:
         """Return the median of the `station_count` nearest stations that have a reading."""
         nearest = self._collect_nearest(readings, station_count, np.inf)
-        has_reading = ~np.isnan(nearest[0])
-        medians = np.full(has_reading.shape, np.nan)
-        medians[has_reading] = np.nanmedian(nearest[:, has_reading], axis=0)
-        return medians
+        # np.nanmedian would need six times the array's memory. Sorting moves NaN to the end.
+        nearest.sort(axis=0)
+        valid_counts = (~np.isnan(nearest)).sum(axis=0)
+        middle_indices = np.array([(valid_counts - 1) // 2, valid_counts // 2])
+        return np.asarray(np.take_along_axis(nearest, middle_indices, axis=0).mean(axis=0))
 
     def compute_maximum(self, readings: FloatArray, radius_km: float) -> FloatArray:
         """Return the highest reading within `radius_km`."""
