@@ -24,7 +24,8 @@ async function loadDetector(): Promise<FaceDetection> {
     document.head.append(script);
   });
   const faceDetection = new window.FaceDetection({ locateFile });
-  faceDetection.setOptions({ model: 'full', minDetectionConfidence: 0.5 });
+  // This release aborts with the full-range model, and when minDetectionConfidence is set.
+  faceDetection.setOptions({ model: 'short' });
   return faceDetection;
 }
 

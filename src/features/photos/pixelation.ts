@@ -2,7 +2,7 @@ import type { Rectangle } from '@/core/adapters/faceDetector/FaceDetector';
 import type { Bitmap } from '@/core/adapters/imageCodec/ImageCodec';
 
 const BYTES_PER_PIXEL = 4;
-const BLOCKS_PER_SIDE = 6;
+const BLOCKS_PER_SIDE = 4;
 // Hermes has no JIT, so a block's colour comes from a bounded sample instead of every pixel.
 const MAX_SAMPLES_PER_SIDE = 8;
 

@@ -9,10 +9,10 @@ const TAPPED_REGION_SIZE = 72;
 /** Extends a detected `face` to the head and shoulders. */
 export function padFaceRegion(face: Rectangle): Rectangle {
   return {
-    x: face.x - face.width * 0.75,
-    y: face.y - face.height * 0.5,
-    width: face.width * 2.5,
-    height: face.height * 2.5,
+    x: face.x - face.width * 0.9,
+    y: face.y - face.height * 0.8,
+    width: face.width * 2.8,
+    height: face.height * 2.8,
   };
 }
 

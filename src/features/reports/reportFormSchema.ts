@@ -2,17 +2,15 @@ import * as z from 'zod';
 
 import { constraints } from '@/core/api/generated/constraints';
 import { groundStateValues, reportTagValues } from '@/core/api/generated/schema';
-import { countCodePoints } from '@/shared/text';
+import type { Translator } from '@/core/i18n/translator';
+import { createTextSchema } from '@/shared/forms/textSchemas';
 
-export const MAX_NOTE_LENGTH = constraints.ReportForm.note.maxLength;
+export function createReportFormSchema(t: Translator) {
+  return z.object({
+    state: z.enum(groundStateValues, t('reports.stateRequired')),
+    tags: z.array(z.enum(reportTagValues)),
+    note: createTextSchema(constraints.ReportForm.note, t),
+  });
+}
 
-export const reportFormSchema = z.object({
-  state: z.enum(groundStateValues),
-  tags: z.array(z.enum(reportTagValues)),
-  note: z
-    .string()
-    .trim()
-    .refine((note) => countCodePoints(note) <= MAX_NOTE_LENGTH),
-});
-
-export type ReportFormValues = z.infer<typeof reportFormSchema>;
+export type ReportFormValues = z.infer<ReturnType<typeof createReportFormSchema>>;

@@ -6,8 +6,8 @@ import { FlatList, Modal, StyleSheet, useWindowDimensions, View } from 'react-na
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { IconButton } from '@/shared/components/IconButton';
 
-import { PhotoImage } from './PhotoImage';
 import { PhotoFrame } from './PhotoFrame';
+import { PhotoImage } from './PhotoImage';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
 
@@ -16,6 +16,7 @@ type Props = { uris: (string | undefined)[]; initialIndex: number; onClose: () =
 export function PhotoViewer({ uris, initialIndex, onClose }: Props) {
   const { t } = useLocalizer();
   const { width } = useWindowDimensions();
+  const [height, setHeight] = useState<number>();
   const listRef = useRef<FlatList>(null);
   const [visibleIndex, setVisibleIndex] = useState(initialIndex);
 
@@ -25,53 +26,62 @@ export function PhotoViewer({ uris, initialIndex, onClose }: Props) {
   }
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={t('photos.position', { number: visibleIndex + 1, total: uris.length })} onRequestClose={onClose}>
-<PhotoFrame
-      index={visibleIndex}
-      photoCount={uris.length}
-      onClose={onClose}
-      actions={
-        uris.length > 1 && (
-          <>
-            <IconButton
-              icon={ChevronLeft}
-              label={t('photos.previous')}
-              disabled={visibleIndex === 0}
-              onPress={() => showPhoto(visibleIndex - 1)}
-            />
-            <IconButton
-              icon={ChevronRight}
-              label={t('photos.next')}
-              disabled={visibleIndex === uris.length - 1}
-              onPress={() => showPhoto(visibleIndex + 1)}
-            />
-          </>
-        )
-      }
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={t('photos.position', { number: visibleIndex + 1, total: uris.length })}
+      onRequestClose={onClose}
     >
-      <FlatList
-        ref={listRef}
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        data={uris}
-        keyExtractor={(_, index) => String(index)}
-        initialScrollIndex={initialIndex}
-        initialNumToRender={1}
-        windowSize={3}
-        getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={({ viewableItems }) =>
-          setVisibleIndex((index) => viewableItems[0]?.index ?? index)
+      <PhotoFrame
+        index={visibleIndex}
+        photoCount={uris.length}
+        onClose={onClose}
+        actions={
+          uris.length > 1 && (
+            <>
+              <IconButton
+                icon={ChevronLeft}
+                label={t('photos.previous')}
+                disabled={visibleIndex === 0}
+                onPress={() => showPhoto(visibleIndex - 1)}
+              />
+              <IconButton
+                icon={ChevronRight}
+                label={t('photos.next')}
+                disabled={visibleIndex === uris.length - 1}
+                onPress={() => showPhoto(visibleIndex + 1)}
+              />
+            </>
+          )
         }
-        renderItem={({ item: uri }) => (
-          <View style={{ width }}>
-            <PhotoImage uri={uri} contentFit="contain" />
-          </View>
-        )}
-        style={styles.list}
-      />
-    </PhotoFrame></Modal>
+      >
+        <FlatList
+          ref={listRef}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          data={uris}
+          keyExtractor={(_, index) => String(index)}
+          initialScrollIndex={initialIndex}
+          initialNumToRender={1}
+          windowSize={3}
+          getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
+          viewabilityConfig={VIEWABILITY_CONFIG}
+          onViewableItemsChanged={({ viewableItems }) =>
+            setVisibleIndex((index) => viewableItems[0]?.index ?? index)
+          }
+          renderItem={({ item: uri }) => (
+            <View style={{ width, height }}>
+              <PhotoImage uri={uri} contentFit="contain" />
+            </View>
+          )}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+          style={styles.list}
+        />
+      </PhotoFrame>
+    </Modal>
   );
 }
 

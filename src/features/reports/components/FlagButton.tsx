@@ -1,13 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
-import { Notice } from '@/shared/components/Notice';
 import { Touchable } from '@/shared/components/Touchable';
+import { RequestErrorNotice } from '@/shared/forms/RequestErrorNotice';
 import { colors, MIN_TOUCH_SIZE, spacing } from '@/shared/theme/tokens';
 
 import { flagReportMutation } from '../queries';
@@ -17,14 +16,14 @@ type Props = { reportId: string };
 export function FlagButton({ reportId }: Props) {
   const { t } = useLocalizer();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate: flagReport, reset, isPending, isError } = useMutation(flagReportMutation);
+  const mutation = useMutation(flagReportMutation);
 
   return (
     <>
       <Touchable
         aria-label={t('reports.flag')}
         onPress={() => {
-          reset();
+          mutation.reset();
           setIsConfirming(true);
         }}
         style={styles.button}
@@ -37,13 +36,11 @@ export function FlagButton({ reportId }: Props) {
           title={t('reports.flag')}
           message={t('reports.flagMessage')}
           confirmLabel={t('reports.flagConfirm')}
-          isBusy={isPending}
-          onConfirm={() => flagReport(reportId)}
+          isBusy={mutation.isPending}
+          onConfirm={() => mutation.mutate(reportId)}
           onCancel={() => setIsConfirming(false)}
         >
-          {isError && (
-            <Notice tone="error" icon={CircleAlert} message={t('common.loadErrorMessage')} />
-          )}
+          <RequestErrorNotice mutation={mutation} />
         </ConfirmationSheet>
       )}
     </>

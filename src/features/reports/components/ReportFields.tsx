@@ -1,45 +1,30 @@
-import { type Control, Controller } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
+import { constraints } from '@/core/api/generated/constraints';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { Section } from '@/shared/components/Section';
-import { TextField } from '@/shared/components/TextField';
+import { FormTextField } from '@/shared/forms/FormTextField';
 
 import { StatePicker } from './StatePicker';
 import { TagPicker } from './TagPicker';
-import { MAX_NOTE_LENGTH, type ReportFormValues } from '../reportFormSchema';
+import type { ReportFormValues } from '../reportFormSchema';
 
-type Props = { control: Control<ReportFormValues> };
-
-export function ReportFields({ control }: Props) {
+/** The state, tags and note of the enclosing FormProvider. */
+export function ReportFields() {
   const { t } = useLocalizer();
+  const { field: stateField } = useController<ReportFormValues, 'state'>({ name: 'state' });
+  const { field: tagsField } = useController<ReportFormValues, 'tags'>({ name: 'tags' });
   return (
     <>
-      <Controller
-        control={control}
-        name="state"
-        render={({ field }) => <StatePicker value={field.value} onChange={field.onChange} />}
-      />
+      <StatePicker value={stateField.value} onChange={stateField.onChange} />
       <Section title={t('reports.details')}>
-        <Controller
-          control={control}
-          name="tags"
-          render={({ field }) => <TagPicker value={field.value} onChange={field.onChange} />}
-        />
-        <Controller
-          control={control}
+        <TagPicker value={tagsField.value} onChange={tagsField.onChange} />
+        <FormTextField
+          multiline
+          isLabelHidden
           name="note"
-          render={({ field, fieldState }) => (
-            <TextField
-              ref={field.ref}
-              multiline
-              isLabelHidden
-              label={t('reports.note')}
-              characterLimit={MAX_NOTE_LENGTH}
-              errorMessage={fieldState.error && t('reports.noteTooLong')}
-              value={field.value}
-              onChangeText={field.onChange}
-            />
-          )}
+          label={t('reports.note')}
+          characterLimit={constraints.ReportForm.note.maxLength}
         />
       </Section>
     </>

@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Send from 'lucide-react-native/icons/send';
 import { useEffect } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import type { Spot } from '@/core/api/types';
@@ -23,18 +23,18 @@ import { UnsavedChangesGuard } from '@/shared/components/UnsavedChangesGuard';
 
 import { ReportFields } from './ReportFields';
 import { useReportSubmission } from '../hooks/useReportSubmission';
-import { reportFormSchema, type ReportFormValues } from '../reportFormSchema';
+import { createReportFormSchema, type ReportFormValues } from '../reportFormSchema';
 
 type Props = { spot: Spot };
 
 export function ReportForm({ spot }: Props) {
   const { t, language } = useLocalizer();
-  const { control, handleSubmit } = useForm<ReportFormValues>({
-    resolver: zodResolver(reportFormSchema),
+  const form = useForm<ReportFormValues>({
+    resolver: zodResolver(createReportFormSchema(t)),
     defaultValues: { state: undefined, tags: [], note: '' },
     mode: 'onChange',
   });
-  const { isDirty, errors } = useFormState({ control });
+  const { isDirty, errors } = useFormState({ control: form.control });
   const photoDraft = usePhotoDraft();
   const { photos, progress, reviewIndex } = photoDraft;
   const { status, waitMinutes, submitReport } = useReportSubmission(spot.id);
@@ -60,38 +60,42 @@ export function ReportForm({ spot }: Props) {
   }
 
   return (
-    <>
+    <FormProvider {...form}>
       <View aria-hidden={isReviewing} style={styles.form}>
         <Screen>
           <ScreenHeader navigation="close" title={t('reports.formTitle')} subtitle={spot.name} />
           <ScreenContent>
-            <ReportFields control={control} />
+            <ReportFields />
             <PhotoField draft={photoDraft} />
           </ScreenContent>
           <ScreenFooter>
             {progress && <BlurProgress {...progress} />}
-            {errors.state && (
-              <Notice tone="error" icon={CircleAlert} message={t('reports.stateRequired')} />
+            {errors.state?.message && (
+              <Notice tone="error" icon={CircleAlert} message={errors.state.message} />
             )}
             {status === 'error' && (
               <Notice tone="error" icon={CircleAlert} message={t('reports.saveError')} />
             )}
             {waitMinutes > 0 && (
-              <Notice tone="error" icon={Clock} message={t('reports.wait', { count: waitMinutes })} />
+              <Notice
+                tone="error"
+                icon={Clock}
+                message={t('reports.wait', { count: waitMinutes })}
+              />
             )}
             <Button
               icon={Send}
               label={t('reports.send')}
               disabled={photoDraft.isBusy}
               isBusy={status === 'pending' || isQueued}
-              onPress={() => void handleSubmit(submitValues)()}
+              onPress={() => void form.handleSubmit(submitValues)()}
             />
           </ScreenFooter>
         </Screen>
       </View>
       {isReviewing && <PhotoReview draft={photoDraft} index={reviewIndex} />}
       <UnsavedChangesGuard hasUnsavedChanges={isFilled && !isQueued && !isReviewing} />
-    </>
+    </FormProvider>
   );
 }
 

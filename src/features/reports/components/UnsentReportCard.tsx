@@ -39,9 +39,6 @@ export function UnsentReportCard({ report, isSpotNameShown }: Props) {
     <Card role="article">
       {isSpotNameShown && <AppText variant="labelStrong">{report.spotName}</AppText>}
       <ReportHeader state={report.state} observedAt={report.observedAt} />
-      {report.note !== '' && <AppText>{report.note}</AppText>}
-      <ReportTags tags={report.tags} />
-      <PhotoGallery uris={photoUris} />
       {report.failure === null ? (
         <Notice
           icon={isSending ? CloudUpload : WifiOff}
@@ -54,6 +51,9 @@ export function UnsentReportCard({ report, isSpotNameShown }: Props) {
           message={t(FAILURE_MESSAGE_KEYS[report.failure], { count: REPORT_INTERVAL_MINUTES })}
         />
       )}
+      {report.note !== '' && <AppText>{report.note}</AppText>}
+      <ReportTags tags={report.tags} />
+      <PhotoGallery uris={photoUris} />
       {!isSending && <UnsentReportActions report={report} />}
     </Card>
   );

@@ -29,7 +29,6 @@ export const reports = {
   stateRequired: 'Pick how the ground is first.',
   details: 'Anything else?',
   note: 'Add a note',
-  noteTooLong: 'That note is too long.',
   send: 'Send report',
   saveError: 'Couldn’t save your report. Free up some space and try again.',
   wait: 'Wait %{count} min before you report this spot again.',

@@ -30,7 +30,6 @@ export const reports: Translations['reports'] = {
   stateRequired: 'Escolhe primeiro como está o chão.',
   details: 'Mais alguma coisa?',
   note: 'Junta uma nota',
-  noteTooLong: 'Essa nota é demasiado longa.',
   send: 'Enviar relato',
   saveError: 'Não foi possível guardar o relato. Liberta espaço e tenta de novo.',
   wait: 'Espera %{count} min antes de enviares outro relato deste spot.',
