@@ -1,3 +1,5 @@
+import { useId } from 'react';
+
 import { type Point, projectCoordinate } from '@/core/adapters/map/projection';
 import type { Coordinate } from '@/shared/geography';
 import { colors } from '@/shared/theme/tokens';
@@ -9,6 +11,10 @@ type Position = [lon: number, lat: number];
 // Paths are relative to a local origin because SVG transforms have single precision.
 const PATH_ORIGIN = { lat: 38.7, lon: -9.15 };
 const PATH_ZOOM = 12;
+
+// The basemap has no streets, so from this zoom a grid shows that the map moves.
+const GRID_MIN_ZOOM = 13;
+const GRID_CELL_SIZE = 40;
 
 function getFeatures(kind: string) {
   return basemap.features.filter((feature) => feature.properties.kind === kind);
@@ -33,6 +39,7 @@ const bridgePath = createPath(
 type Props = { zoom: number; getScreenPoint: (coordinate: Coordinate) => Point };
 
 export function Basemap({ zoom, getScreenPoint }: Props) {
+  const gridId = useId();
   const origin = getScreenPoint(PATH_ORIGIN);
   return (
     <svg aria-hidden width="100%" height="100%" style={{ position: 'absolute' }}>
@@ -43,6 +50,16 @@ export function Basemap({ zoom, getScreenPoint }: Props) {
         <path d={landPath} fill={colors.mapLand} vectorEffect="non-scaling-stroke" />
         <path d={bridgePath} fill="none" strokeWidth={2} vectorEffect="non-scaling-stroke" />
       </g>
+      <pattern
+        id={gridId}
+        {...origin}
+        width={GRID_CELL_SIZE}
+        height={GRID_CELL_SIZE}
+        patternUnits="userSpaceOnUse"
+      >
+        <path d={`M0 ${GRID_CELL_SIZE}V0H${GRID_CELL_SIZE}`} fill="none" stroke={colors.mapRoad} />
+      </pattern>
+      {zoom >= GRID_MIN_ZOOM && <rect width="100%" height="100%" fill={`url(#${gridId})`} />}
       <g
         fill={colors.secondaryText}
         textAnchor="middle"

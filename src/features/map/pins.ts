@@ -16,31 +16,24 @@ export function hasReportRing(condition: Condition, hourOffset: number): boolean
   return hourOffset === 0 && condition.reportedAt !== null;
 }
 
-/** The pins in order of creation, so that a new spot's pin is appended. */
 export function createPins(
   spots: SpotWithCondition[],
   { hourOffset, zoom, selectedSpotId }: PinOptions,
   t: Translator,
 ): MapPin[] {
-  return [...spots]
-    .sort(
-      (first, second) =>
-        Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
-        (first.id < second.id ? -1 : 1),
-    )
-    .map(({ id, lat, lon, name, condition }) => {
-      const state = getStateAtHour(condition, hourOffset);
-      const hasRing = hasReportRing(condition, hourOffset);
-      const images = pinImages[state][id === selectedSpotId ? 'selected' : getPinSize(zoom)];
-      const labelParts = [name, t(`states.${state}`), hasRing && t('map.reported')];
-      return {
-        id,
-        lat,
-        lon,
-        image: hasRing ? images.ring : images.plain,
-        label: labelParts.filter(Boolean).join(', '),
-      };
-    });
+  return spots.map(({ id, lat, lon, name, condition }) => {
+    const state = getStateAtHour(condition, hourOffset);
+    const hasRing = hasReportRing(condition, hourOffset);
+    const images = pinImages[state][id === selectedSpotId ? 'selected' : getPinSize(zoom)];
+    const labelParts = [name, t(`states.${state}`), hasRing && t('map.reported')];
+    return {
+      id,
+      lat,
+      lon,
+      image: hasRing ? images.ring : images.plain,
+      label: labelParts.filter(Boolean).join(', '),
+    };
+  });
 }
 
 /** The spots whose pins overlap the pin at `target`, nearest first, including its own spot. */

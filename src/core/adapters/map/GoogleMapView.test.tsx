@@ -3,15 +3,26 @@ import { createRef } from 'react';
 import { Platform } from 'react-native';
 import MapView, { Marker, Overlay } from 'react-native-maps';
 
-import { createMapEvent, emitCameraChange, emitMapReady, getPin, pressPin } from '@test/map';
+import {
+  createMapEvent,
+  emitCameraChange,
+  emitMapReady,
+  getPin,
+  getPinImageName,
+  pressPin,
+} from '@test/map';
 
 import { GoogleMapView } from './GoogleMapView';
 
 const camera = { center: { lat: 38.7, lon: -9.1 }, zoom: 12 };
 const pin = { id: 'expo', lat: 38.7, lon: -9.1, image: { uri: 'dry.png' }, label: 'Expo, Dry' };
 
+function createMap(props) {
+  return <GoogleMapView label="Map" initialCamera={camera} {...props} />;
+}
+
 function renderMap(props = {}) {
-  render(<GoogleMapView label="Map" initialCamera={camera} {...props} />);
+  render(createMap(props));
 }
 
 function renderReadyMap(props = {}) {
@@ -52,6 +63,27 @@ test('reports the id of a pressed pin', () => {
   pressPin('expo');
 
   expect(onPinPress).toHaveBeenCalledWith('expo');
+});
+
+test('appends a marker when a pin is inserted at the start', () => {
+  renderReadyMap({ pins: [pin] });
+  const { instance } = screen.UNSAFE_getByType(Marker);
+
+  screen.rerender(createMap({ pins: [{ ...pin, id: 'alges' }, pin] }));
+
+  expect(screen.UNSAFE_getAllByType(Marker).map((marker) => marker.instance === instance)).toEqual([
+    true,
+    false,
+  ]);
+});
+
+test('hides the marker of a removed pin instead of unmounting it', () => {
+  renderReadyMap({ pins: [pin] });
+
+  screen.rerender(createMap({ pins: [] }));
+
+  expect(screen.queryByTestId('pin-expo')).toBeNull();
+  expect(getPinImageName('hidden')).toMatch(/^data:image\/png/);
 });
 
 test('applies the padding only after the map is ready', () => {

@@ -12,12 +12,18 @@ import { MAX_ZOOM, MIN_ZOOM } from './projection';
 
 const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
 
-// Android ignores an overlay's opacity and iOS can crash when a child is inserted, so the one
-// overlay stays mounted and shows a transparent pixel while it is hidden.
-const HIDDEN_OVERLAY: MapOverlay = {
+const TRANSPARENT_IMAGE = {
   uri: 'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAAC0lEQVR4nGNgAAIAAAUAAXpeqz8AAAAASUVORK5CYII=',
+};
+
+// The map's children are only ever appended. iOS can crash on an insertion in the middle, and
+// Android loses track of a child that is inserted there or removed under another screen. An unused
+// child therefore stays mounted, with a transparent image because Android ignores overlay opacity.
+const HIDDEN_OVERLAY: MapOverlay = {
+  ...TRANSPARENT_IMAGE,
   bounds: { south: 0, west: 0, north: 1, east: 1 },
 };
+const HIDDEN_PIN = { id: 'hidden', lat: 0, lon: 0, image: TRANSPARENT_IMAGE, label: '' };
 
 function convertToGoogleCamera({ center, zoom }: Camera): GoogleCamera {
   return { center: convertToLatLng(center), zoom, heading: 0, pitch: 0 };
@@ -41,6 +47,11 @@ export function GoogleMapView({
   const [isReady, setIsReady] = useState(false);
   const [cameraMove, setCameraMove] = useState<{ camera: Camera; isAnimated: boolean }>();
   const { uri, bounds } = overlay ?? HIDDEN_OVERLAY;
+
+  const [markerCount, setMarkerCount] = useState(pins.length);
+  if (pins.length > markerCount) {
+    setMarkerCount(pins.length);
+  }
 
   useImperativeHandle(ref, () => ({
     moveCamera: (camera, { isAnimated }) => setCameraMove({ camera, isAnimated }),
@@ -117,8 +128,8 @@ export function GoogleMapView({
             onDragEnd={locationPin.onMove}
           />
         )}
-        {pins.map((pin) => (
-          <GoogleMarker key={pin.id} {...pin} onPress={onPinPress} />
+        {Array.from({ length: markerCount }, (_, index) => (
+          <GoogleMarker key={index} {...(pins[index] ?? HIDDEN_PIN)} onPress={onPinPress} />
         ))}
       </MapView>
     </View>

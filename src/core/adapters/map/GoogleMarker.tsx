@@ -1,6 +1,6 @@
 import { memo, useRef } from 'react';
 import { Platform } from 'react-native';
-import { type MapMarker, Marker, type Point } from 'react-native-maps';
+import { type MapMarker, type MapMarkerProps, Marker, type Point } from 'react-native-maps';
 
 import type { Coordinate } from '@/shared/geography';
 
@@ -9,7 +9,8 @@ import type { MapPin } from './MapAdapter';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
-type Props = MapPin & {
+type Props = Omit<MapPin, 'image'> & {
+  image: MapMarkerProps['image'];
   anchor?: Point;
   onPress?: (pinId: string) => void;
   onDragEnd?: (coordinate: Coordinate) => void;

@@ -33,7 +33,6 @@ export type MapViewProps = {
   padding?: { top: number; bottom: number };
   /** False passes touches to the parent view. The default is true. */
   isInteractive?: boolean;
-  /** Keep the order stable and append new pins: iOS can crash on an insertion in the middle. */
   pins?: MapPin[];
   locationPin?: LocationPin;
   overlay?: MapOverlay | null;

@@ -121,11 +121,14 @@ describe('camera', () => {
 describe('suggesting a spot with an empty database', () => {
   const emptyRoutes = { 'GET /spots': [], 'GET /estimates': [] };
 
-  test('starts at the map centre from the button', async () => {
+  test.each([
+    ['icon button', () => screen.getByLabelText('Suggest spot')],
+    ['empty state', () => screen.getByText('Suggest spot')],
+  ])('starts at the map centre from the %s', async (_, getButton) => {
     await renderMap(emptyRoutes);
     await emitCameraChange({ lat: 38.65, lon: -9.05, zoom: 14 });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Suggest spot' }));
+    fireEvent.press(getButton());
     await advanceTime();
 
     expect(screen).toHavePathnameWithParams('/suggest?lat=38.65000&lon=-9.05000');

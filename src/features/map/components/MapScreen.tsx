@@ -15,7 +15,7 @@ import { useSpots } from '@/features/spots/hooks/useSpots';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
 import type { Coordinate } from '@/shared/geography';
-import { radii, spacing } from '@/shared/theme/tokens';
+import { colors, radii, spacing } from '@/shared/theme/tokens';
 
 import { DryCountCard } from './DryCountCard';
 import { MapStatusCard } from './MapStatusCard';
@@ -128,7 +128,11 @@ export function MapScreen() {
         {hasSpots ? (
           <TimeSlider spots={spots} hourOffset={hourOffset} onChange={setHourOffset} />
         ) : (
-          <MapStatusCard status={status} onRetry={refetch} />
+          <MapStatusCard
+            status={status}
+            onRetry={refetch}
+            onSuggest={() => openSuggestion(camera.center)}
+          />
         )}
       </View>
       <StartPointSheet request={startPointRequest} spots={spots} />
@@ -146,7 +150,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   summary: { flex: 1, alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
-  notice: { maxWidth: '100%' },
+  notice: { maxWidth: '100%', backgroundColor: colors.card },
   tools: { gap: spacing.sm, pointerEvents: 'box-none' },
   viewport: { flex: 1, pointerEvents: 'none' },
   footer: {

@@ -1,17 +1,23 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { LoadError } from '@/shared/components/LoadError';
 import { Skeleton, SkeletonBlock } from '@/shared/components/Skeleton';
 import { StatusMessage } from '@/shared/components/StatusMessage';
 import { spacing } from '@/shared/theme/tokens';
 
-type Props = { status: 'loading' | 'error' | 'ready'; onRetry: () => unknown };
+type Props = {
+  status: 'loading' | 'error' | 'ready';
+  onRetry: () => unknown;
+  onSuggest: () => void;
+};
 
 /** Replaces the time slider while there are no spots to show. */
-export function MapStatusCard({ status, onRetry }: Props) {
+export function MapStatusCard({ status, onRetry, onSuggest }: Props) {
   const { t } = useLocalizer();
   if (status === 'loading') {
     return (
@@ -34,7 +40,9 @@ export function MapStatusCard({ status, onRetry }: Props) {
             icon={MapPinOff}
             title={t('spots.emptyTitle')}
             message={t('spots.emptyMessage')}
-          />
+          >
+            <Button icon={MapPinPlus} label={t('map.suggestSpot')} onPress={onSuggest} />
+          </StatusMessage>
         )}
       </ScrollView>
     </Card>

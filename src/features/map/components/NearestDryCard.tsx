@@ -54,10 +54,12 @@ export function NearestDryCard({ result, startPoint, hourOffset, onClose }: Prop
       <Touchable onPress={() => openSpot(spot.id)} style={styles.row}>
         <StateBadge state={state} size={40} />
         <View style={styles.text}>
-          <AppText variant="overline" color="accent">
+          <AppText variant="overline" color="accent" style={styles.heading}>
             {t(result.kind === 'dry' ? 'map.nearestDry' : 'map.driesFirst')}
           </AppText>
-          <AppText variant="bodyStrong">{spot.name}</AppText>
+          <AppText variant="bodyStrong" style={styles.heading}>
+            {spot.name}
+          </AppText>
           <AppText variant="label" color="secondaryText">
             <AppText variant="labelStrong" color={state}>
               {t(`states.${state}`)}
@@ -78,7 +80,9 @@ export function NearestDryCard({ result, startPoint, hourOffset, onClose }: Prop
           <View accessible style={styles.row}>
             <CloudRain size={32} color={colors.rain} />
             <View style={styles.text}>
-              <AppText variant="bodyStrong">{t('map.noDrySpot')}</AppText>
+              <AppText variant="bodyStrong" style={styles.heading}>
+                {t('map.noDrySpot')}
+              </AppText>
               <AppText variant="label" color="secondaryText">
                 {t(result.kind === 'noneDries' ? 'map.noneDries' : 'estimates.forecastUnavailable')}
               </AppText>
@@ -92,14 +96,15 @@ export function NearestDryCard({ result, startPoint, hourOffset, onClose }: Prop
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexShrink: 1, gap: 0, padding: 0 },
+  card: { flexShrink: 1, padding: 0 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingStart: spacing.lg,
+    paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
-  closeButton: { borderWidth: 0 },
+  heading: { marginEnd: spacing.xl },
+  closeButton: { position: 'absolute', top: 0, end: 0, borderWidth: 0 },
 });

@@ -34,13 +34,12 @@ type Props = {
 /** Selects an hour from now to MAX_HOUR_OFFSET, under one bar per hour for its dry count. */
 export function TimeSlider({ spots, hourOffset, onChange }: Props) {
   const localizer = useLocalizer();
-  const { t, formatDayTime, formatHour } = localizer;
+  const { t, formatHour } = localizer;
   const now = useNow();
   const [width, setWidth] = useState(1);
   const timeline = createTimeline(spots, now);
   const maxDryCount = Math.max(...timeline.map((hour) => hour.dryCount), 1);
-  const timeLabel =
-    hourOffset === 0 ? t('time.now') : formatDayTime(getHourTime(now, hourOffset), now);
+  const timeLabel = hourOffset === 0 ? t('time.now') : formatHour(getHourTime(now, hourOffset));
 
   function selectHour(requestedOffset: number) {
     const nextOffset = Math.min(Math.max(requestedOffset, 0), MAX_HOUR_OFFSET);

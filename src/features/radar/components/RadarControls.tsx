@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.md,
     borderRadius: spacing.xl,
   },
-  button: { marginStart: -spacing.lg, marginEnd: -spacing.lg, borderWidth: 0 },
+  button: { marginStart: -spacing.lg, marginEnd: -spacing.md, borderWidth: 0 },
   message: { flexShrink: 1 },
   time: { flexShrink: 1, fontVariant: ['tabular-nums'], pointerEvents: 'none' },
   legend: { gap: 2, paddingTop: spacing.xs },
