@@ -25,7 +25,7 @@ class StationSelector:
     def compute_median(self, readings: FloatArray, station_count: int) -> FloatArray:
         """Return the median of the `station_count` nearest stations that have a reading."""
         nearest = self._collect_nearest(readings, station_count, np.inf)
-        # np.nanmedian would need six times the array's memory. Sorting moves NaN to the end.
+        # np.nanmedian would need several times the array's memory. Sorting moves NaN to the end.
         nearest.sort(axis=0)
         valid_counts = (~np.isnan(nearest)).sum(axis=0)
         middle_indices = np.array([(valid_counts - 1) // 2, valid_counts // 2])
