@@ -8,6 +8,7 @@ import { nativePhotoStorage } from '@/core/adapters/photoStorage/nativePhotoStor
 
 import { fakeImageCodec } from './photos';
 import { createMemorySecretStorage } from '../dev/stand-ins/createMemorySecretStorage';
+import { createMemoryWidgetHost } from '../dev/stand-ins/createMemoryWidgetHost';
 
 export function createTestAdapters() {
   return {
@@ -19,5 +20,6 @@ export function createTestAdapters() {
     pushGateway: localPushGateway,
     photoStorage: { ...nativePhotoStorage },
     secretStorage: createMemorySecretStorage(),
+    widgetHost: createMemoryWidgetHost(),
   };
 }

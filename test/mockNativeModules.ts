@@ -9,6 +9,14 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
+  AndroidWidget: {
+    drawWidgetById: jest.fn(),
+    finishWidgetConfiguration: jest.fn(),
+    getWidgetInfo: jest.fn(),
+    requestPinWidget: jest.fn(),
+  },
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock(
   'expo-notifications',

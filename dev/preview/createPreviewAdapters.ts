@@ -1,6 +1,7 @@
 import type { Adapters } from '@/core/adapters/Adapters';
 
 import { createMemorySecretStorage } from '../stand-ins/createMemorySecretStorage';
+import { createMemoryWidgetHost } from '../stand-ins/createMemoryWidgetHost';
 import { createTimerScheduler } from '../stand-ins/createTimerScheduler';
 import { disabledBackgroundTask } from '../stand-ins/disabledBackgroundTask';
 import type { FakePushGateway } from '../stand-ins/FakePushGateway';
@@ -19,5 +20,6 @@ export function createPreviewAdapters(pushGateway: FakePushGateway): Adapters {
     pushGateway,
     photoStorage: browserPhotoStorage,
     secretStorage: createMemorySecretStorage(),
+    widgetHost: createMemoryWidgetHost(),
   };
 }

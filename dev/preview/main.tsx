@@ -2,6 +2,8 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 
+import { registerHeadlessTasks } from '@/registerHeadlessTasks';
+
 import { createPreviewAdapters } from './createPreviewAdapters';
 import { DevelopmentApp } from '../DevelopmentApp';
 import { FakePushGateway } from '../stand-ins/FakePushGateway';
@@ -11,4 +13,5 @@ const pushGateway = new FakePushGateway();
 Object.assign(globalThis, { emitTestMessage: () => pushGateway.emitTestMessage() });
 
 const adapters = createPreviewAdapters(pushGateway);
+registerHeadlessTasks(adapters);
 registerRootComponent(() => <DevelopmentApp adapters={adapters} />);

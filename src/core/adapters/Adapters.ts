@@ -6,6 +6,7 @@ import type { NotificationScheduler } from './notifications/NotificationSchedule
 import type { PushGateway } from './notifications/PushGateway';
 import type { PhotoStorage } from './photoStorage/PhotoStorage';
 import type { SecretStorage } from './secretStorage/SecretStorage';
+import type { WidgetHost } from './widgetHost/WidgetHost';
 
 /** Everything that cannot run outside a phone. The entry point chooses the implementations. */
 export type Adapters = {
@@ -17,4 +18,5 @@ export type Adapters = {
   pushGateway: PushGateway;
   photoStorage: PhotoStorage;
   secretStorage: SecretStorage;
+  widgetHost: WidgetHost;
 };

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type { Adapters } from './Adapters';
 import { nativeBackgroundTask } from './backgroundTask/nativeBackgroundTask';
 import { nativeFaceDetector } from './faceDetector/nativeFaceDetector';
@@ -6,6 +8,8 @@ import { GoogleMapView } from './map/GoogleMapView';
 import { localNotificationScheduler, localPushGateway } from './notifications/localNotifications';
 import { nativePhotoStorage } from './photoStorage/nativePhotoStorage';
 import { nativeSecretStorage } from './secretStorage/nativeSecretStorage';
+import { createAndroidWidgetHost } from './widgetHost/createAndroidWidgetHost';
+import { createIosWidgetHost } from './widgetHost/createIosWidgetHost';
 
 export function createNativeAdapters(): Adapters {
   return {
@@ -17,5 +21,6 @@ export function createNativeAdapters(): Adapters {
     pushGateway: localPushGateway,
     photoStorage: nativePhotoStorage,
     secretStorage: nativeSecretStorage,
+    widgetHost: Platform.OS === 'ios' ? createIosWidgetHost() : createAndroidWidgetHost(),
   };
 }

@@ -5,13 +5,15 @@ import { AppState } from 'react-native';
 
 import { resolveApiUrl } from '@/core/config/apiUrl';
 
+// Without reachabilityUrl, NetInfo polls a Google server on iOS. Configuring it again, for the
+// widget configuration activity, would drop the listener of the main activity.
+NetInfo.configure({
+  reachabilityUrl: resolveApiUrl('/health'),
+  reachabilityTest: async (response) => response.status === 204,
+});
+
 /** Feeds connectivity and foreground changes to TanStack Query. Returns the unsubscribe function. */
 export function startConnectivityTracking(): () => void {
-  // Without reachabilityUrl, NetInfo polls a Google server on iOS.
-  NetInfo.configure({
-    reachabilityUrl: resolveApiUrl('/health'),
-    reachabilityTest: async (response) => response.status === 204,
-  });
   const unsubscribeFromNetInfo = NetInfo.addEventListener((state) => {
     onlineManager.setOnline(state.isConnected !== false && state.isInternetReachable !== false);
   });

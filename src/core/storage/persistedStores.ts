@@ -5,6 +5,7 @@ import { useHiddenReportsStore } from './stores/hiddenReportsStore';
 import { useLocationStore } from './stores/locationStore';
 import { useReportQueueStore } from './stores/reportQueueStore';
 import { useSettingsStore } from './stores/settingsStore';
+import { useWidgetStore } from './stores/widgetStore';
 
 type PersistedStore = {
   persist: { rehydrate(): Promise<void> | void };
@@ -20,6 +21,7 @@ const persistedStores: PersistedStore[] = [
   useLocationStore,
   useReportQueueStore,
   useSettingsStore,
+  useWidgetStore,
 ];
 
 let hydration: Promise<unknown> | undefined;

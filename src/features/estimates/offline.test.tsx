@@ -130,8 +130,8 @@ test('a response that cannot be rendered is dropped on retry', async () => {
   expect(await screen.findByLabelText('Settings')).toBeOnTheScreen();
 });
 
-test('reachability is checked against our own server', async () => {
-  await renderApp('/spots');
+test('reachability is checked against our own server', () => {
+  jest.isolateModules(() => jest.requireActual('@/core/network/connectivity'));
 
   expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe('https://api.test/health');
 });

@@ -5,12 +5,14 @@ import { MessageBanner } from '@/features/alerts/components/MessageBanner';
 import { useAlertRescheduling } from '@/features/alerts/hooks/useAlertRescheduling';
 import { usePositionRefresh } from '@/features/location/hooks/usePositionRefresh';
 import { useReportQueueSync } from '@/features/reports/hooks/useReportQueueSync';
+import { useWidgetSync } from '@/features/widgets/hooks/useWidgetSync';
 
 /** The root stack, and the hooks that run for as long as the app is open. */
 export function RootNavigator() {
   useAlertRescheduling();
   usePositionRefresh();
   useReportQueueSync();
+  useWidgetSync();
 
   return (
     <>

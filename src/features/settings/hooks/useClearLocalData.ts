@@ -15,6 +15,7 @@ export function useClearLocalData(): UseMutationResult<void, Error, void> {
       await cancelAllAlerts(adapters.notificationScheduler);
       await lockAdmin(adapters.secretStorage);
       await resetPersistedStores();
+      await adapters.widgetHost.reloadWidgets();
       // Not awaited: the promise also waits for the refetch of the screens that are mounted.
       void queryClient.resetQueries();
       await deletePersistedQueries();

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { FavouriteButton } from '@/features/favourites/components/FavouriteButton';
 import { ReportFooter } from '@/features/reports/components/ReportFooter';
 import { UnsentReports } from '@/features/reports/components/UnsentReports';
+import { PinToWidgetButton } from '@/features/widgets/components/PinToWidgetButton';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenContent } from '@/shared/components/ScreenContent';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
@@ -20,7 +21,10 @@ export function SpotScreen() {
 
   return (
     <Screen>
-      <ScreenHeader navigation="back">{spot && <FavouriteButton spotId={spot.id} />}</ScreenHeader>
+      <ScreenHeader navigation="back">
+        {spot && <PinToWidgetButton spotId={spot.id} />}
+        {spot && <FavouriteButton spotId={spot.id} />}
+      </ScreenHeader>
       <ScreenContent onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         {!spot && (
           <>
