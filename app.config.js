@@ -1,5 +1,7 @@
 const APPLICATION_ID = 'app.enxuto';
 const BACKGROUND_COLOR = '#0D0D0D';
+const HEADLINE_FONT_PATH =
+  require.resolve('@expo-google-fonts/fraunces/700Bold/Fraunces_700Bold.ttf');
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -14,6 +16,8 @@ module.exports = {
   icon: './assets/icons/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    entitlements: { 'com.apple.security.application-groups': ['group.app.enxuto'] },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -65,6 +69,8 @@ module.exports = {
         androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
       },
     ],
+    ['./plugins/withAndroidWidgets', { fontPath: HEADLINE_FONT_PATH }],
+    ['./plugins/withIosWidgets', { fontPath: HEADLINE_FONT_PATH }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };
