@@ -4,12 +4,18 @@ async function fetchJson(path) {
   return (await fetch(`${API_URL}${path}`)).json();
 }
 
+/** The test server runs no worker, so after the hour changes the app shows that hour's state. */
+function advanceEstimate(estimate) {
+  const currentEntry = estimate?.hourly.findLast(({ hour }) => Date.parse(hour) <= Date.now());
+  return currentEntry ? { ...estimate, state: currentEntry.state } : estimate;
+}
+
 /** The server's active spots, each with its `estimate`. */
 export async function fetchSpots() {
   const [spots, estimates] = await Promise.all([fetchJson('/spots'), fetchJson('/estimates')]);
   return spots.map((spot) => ({
     ...spot,
-    estimate: estimates.find((estimate) => estimate.spotId === spot.id),
+    estimate: advanceEstimate(estimates.find((estimate) => estimate.spotId === spot.id)),
   }));
 }
 

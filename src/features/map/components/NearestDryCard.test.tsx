@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import MapView from 'react-native-maps';
 
 import { useLocationStore } from '@/core/storage/stores/locationStore';
@@ -8,7 +8,7 @@ import { setDevicePosition, setLocationPermission } from '@test/device';
 import { createEstimate, createSpot } from '@test/factories';
 import { createPendingPromise } from '@test/fakeApi';
 import { adjustTimeSlider, emitMapReady, getPinImageName } from '@test/map';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 
 const spots = [
   createSpot({ id: 'belem', name: 'Belém', nameShort: 'Belém', lat: 38.7, lon: -9.2 }),
@@ -22,11 +22,6 @@ async function renderMap({ belemStates = ['damp', 'dry'], almadaStates = ['dry']
   ];
   await renderApp('/', { routes: { 'GET /spots': spots, 'GET /estimates': estimates } });
   emitMapReady();
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 async function searchFromPosition(states) {

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 import { Overlay } from 'react-native-maps';
 
 import { emitConnectivity } from '@test/device';
 import { createErrorResponse, createPendingPromise, failWithNetworkError } from '@test/fakeApi';
 import { adjustTimeSlider, emitMapReady } from '@test/map';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 
 const OLD_IMAGE_URI = 'data:image/png;base64,b2xk';
 const NEW_IMAGE_URI = 'data:image/png;base64,bmV3';
@@ -13,11 +13,6 @@ const NEW_IMAGE_URI = 'data:image/png;base64,bmV3';
 const bounds = { south: 38.1, west: -10.2, north: 39.3, east: -8.65 };
 const oldFrame = { time: '2027-07-10T13:55:00Z', url: '/radar/frames/1.png', hasRain: true };
 const newFrame = { time: '2027-07-10T14:00:00Z', url: '/radar/frames/2.png', hasRain: true };
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function showRadar(routes = {}) {
   jest.setSystemTime(Date.parse('2027-07-10T14:15:00Z'));
