@@ -2,12 +2,16 @@
 
 import enum
 from datetime import datetime
+from pathlib import Path
 
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase, Session, registry, sessionmaker
 
 CONNECT_TIMEOUT_SECONDS = 5
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 SessionFactory = sessionmaker[Session]
 
@@ -50,10 +54,11 @@ def create_database_engine(database_url: str) -> Engine:
     )
     try:
         engine.connect().close()
-    except OperationalError as error:
+    except DBAPIError as error:
         reason = str(error.orig).splitlines()[0].rpartition("failed: ")[2]
+        # The message omits the rest of `url`, whose query string can hold a password.
         raise SystemExit(
-            f"Cannot connect to {url} ({reason}): start PostgreSQL, "
+            f"Cannot connect to database {url.database} ({reason}): start PostgreSQL, "
             "or set DATABASE_URL to a running server and an existing role."
         ) from None
     return engine
@@ -61,3 +66,17 @@ def create_database_engine(database_url: str) -> Engine:
 
 def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
+
+
+def connect_to_database(database_url: str) -> SessionFactory:
+    """Return a session factory, or exit with one line unless the database is fully migrated."""
+    engine = create_database_engine(database_url)
+    with engine.connect() as connection:
+        revision = MigrationContext.configure(connection).get_current_revision()
+    head_revision = ScriptDirectory(MIGRATIONS_DIRECTORY).get_current_head()
+    if revision != head_revision:
+        raise SystemExit(
+            f"The database is at revision {revision or 'base'}, expected {head_revision}: "
+            "run `alembic upgrade head`."
+        )
+    return create_session_factory(engine)

@@ -1,5 +1,6 @@
 """The exception hierarchy and its mapping to the API's single error shape."""
 
+import logging
 import math
 from collections.abc import Mapping
 from datetime import timedelta
@@ -16,6 +17,8 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from enxuto.schemas import Schema
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorCode(StrEnum):
@@ -166,7 +169,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
-    async def handle_database_error(_: Request, __: Exception) -> JSONResponse:
+    async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
+        # Later lines of the message can quote row values.
+        logger.error("Database error: %s", str(error).partition("\n")[0])
         return create_error_response(
             HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable"
         )

@@ -6,21 +6,19 @@ from threading import Event
 import typer
 
 from enxuto import worker
-from enxuto.database import SessionFactory, create_database_engine, create_session_factory
+from enxuto.database import (
+    connect_to_database,
+)
 from enxuto.settings import DatabaseSettings, Settings, load_settings
 
 cli = typer.Typer()
-
-
-def connect_to_database(settings: DatabaseSettings) -> SessionFactory:
-    return create_session_factory(create_database_engine(settings.database_url))
 
 
 @cli.command()
 def run_worker() -> None:
     """Run all jobs on their schedule, until SIGINT or SIGTERM."""
     settings = load_settings(Settings)
-    scheduler = worker.create_scheduler(connect_to_database(settings), settings)
+    scheduler = worker.create_scheduler(connect_to_database(settings.database_url), settings)
     stop_event = Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, lambda *_: stop_event.set())
@@ -33,16 +31,16 @@ def run_worker() -> None:
 def refresh_estimates() -> None:
     """Fetch new weather and recompute every estimate."""
     settings = load_settings(Settings)
-    worker.run_refresh_job(connect_to_database(settings), settings)
+    worker.run_refresh_job(connect_to_database(settings.database_url), settings)
 
 
 @cli.command()
 def calibrate_spots() -> None:
     """Refit each spot's drying factor to its reports of the past 30 days."""
-    worker.run_calibration_job(connect_to_database(load_settings(DatabaseSettings)))
+    worker.run_calibration_job(connect_to_database(load_settings(DatabaseSettings).database_url))
 
 
 @cli.command()
 def delete_expired() -> None:
     """Delete expired photos, reports, device hashes and weather."""
-    worker.run_cleanup_job(connect_to_database(load_settings(DatabaseSettings)))
+    worker.run_cleanup_job(connect_to_database(load_settings(DatabaseSettings).database_url))

@@ -1,5 +1,7 @@
 """The ASGI application factory."""
 
+import sys
+
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
@@ -7,7 +9,7 @@ from pydantic.alias_generators import to_camel
 from enxuto import health
 from enxuto.admin import routes as admin_routes
 from enxuto.admin.guard import create_admin_failure_limiter
-from enxuto.database import create_database_engine, create_session_factory
+from enxuto.database import connect_to_database
 from enxuto.errors import InvalidRequestError, describe_errors, register_error_handlers
 from enxuto.estimates import routes as estimate_routes
 from enxuto.guards.access_log import install_access_log_filter
@@ -24,6 +26,9 @@ from enxuto.spots import routes as spot_routes
 from enxuto.suggestions import routes as suggestion_routes
 from enxuto.suggestions.submission import create_suggestion_limiter
 from enxuto.widgets import routes as widget_routes
+
+# With `--workers`, Uvicorn restarts a process forever unless it exits with this status.
+STARTUP_FAILURE_STATUS = 3
 
 ROUTERS = [
     health.router,
@@ -69,11 +74,14 @@ def build_api() -> FastAPI:
 
 
 def create_app() -> FastAPI:
-    settings = load_settings(Settings)
+    try:
+        settings = load_settings(Settings)
+        session_factory = connect_to_database(settings.database_url)
+    except SystemExit as error:
+        print(error, file=sys.stderr)
+        raise SystemExit(STARTUP_FAILURE_STATUS) from None
     install_access_log_filter()
     app = build_api()
     app.state.settings = settings
-    app.state.session_factory = create_session_factory(
-        create_database_engine(settings.database_url)
-    )
+    app.state.session_factory = session_factory
     return app

@@ -5,6 +5,7 @@ from typing import TypeVar
 
 from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
 
 IPMA_STATIONS_URL = "https://api.ipma.pt/open-data/observation/meteorology/stations/"
 IPMA_RADAR_URL = "https://www.ipma.pt/resources.www/transf/radar/"
@@ -16,14 +17,18 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
     database_url: str = Field(
-        repr=False, description="a PostgreSQL address such as postgresql://user@host/enxuto"
+        repr=False,
+        description="a percent-encoded URL such as postgresql://user:password@host:5432/enxuto",
     )
 
     @field_validator("database_url")
     @classmethod
-    def validate_scheme(cls, database_url: str) -> str:
+    def validate_url(cls, database_url: str) -> str:
         if not database_url.startswith(("postgresql://", "postgres://", "postgresql+psycopg://")):
             raise ValueError("database_url must use the postgresql scheme")
+        # `make_url` raises ValueError for a port that is not a number.
+        if "@" in (make_url(database_url).host or ""):
+            raise ValueError("database_url must encode an @ in its password as %40")
         return database_url
 
 

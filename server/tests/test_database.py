@@ -11,11 +11,23 @@ def test_unreachable_database_exits_with_one_line(tmp_path):
         create_database_engine(f"postgresql:///enxuto?host={tmp_path}")
 
 
-def test_connection_error_omits_the_password(tmp_path):
+@pytest.mark.parametrize(
+    "template",
+    [
+        "postgresql://curator:hunter2@/enxuto?host={}",
+        "postgresql:///enxuto?host={}&password=hunter2",
+    ],
+)
+def test_connection_error_omits_the_password(tmp_path, template):
     with pytest.raises(SystemExit) as error:
-        create_database_engine(f"postgresql://curator:hunter2@/enxuto?host={tmp_path}")
+        create_database_engine(template.format(tmp_path))
 
     assert "hunter2" not in str(error.value)
+
+
+def test_unknown_connection_option_exits_with_its_name(tmp_path):
+    with pytest.raises(SystemExit, match='invalid connection option "sslmod"'):
+        create_database_engine(f"postgresql:///enxuto?host={tmp_path}&sslmod=require")
 
 
 def test_migrations_match_the_models(engine):

@@ -25,6 +25,8 @@ def test_missing_setting_exits_with_one_line_that_names_it(monkeypatch, name):
         ("ADMIN_SECRET", "ação" * 8),
         ("ADMIN_SECRET", "s" * 32 + " "),
         ("DATABASE_URL", "sqlite://"),
+        ("DATABASE_URL", "postgresql://database.test:port/enxuto"),
+        ("DATABASE_URL", "postgresql://curator:p@ss@database.test/enxuto"),
         ("ENSEMBLE_API_URL", "ensemble"),
     ],
 )

@@ -1,12 +1,21 @@
+import os
 import signal
+import subprocess
+import sys
 from datetime import UTC, datetime, timedelta
 
 import pytest
 from sqlalchemy import select
 from typer.testing import CliRunner
 
+from dev.database import (
+    SERVER_DIRECTORY,
+    create_database_if_missing,
+    drop_database,
+    get_database_url,
+)
+from enxuto.__main__ import cli
 from enxuto.estimates.queries import find_estimate
-from enxuto.job_commands import cli
 from enxuto.radar.models import RadarFrame
 from enxuto.reports.models import Report
 from enxuto.spots.models import Spot
@@ -20,9 +29,44 @@ from tests.worker.polling import wait_until
 def run_command(command_environment):
     def invoke_command(command, **overrides):
         environment = command_environment | overrides
-        return CliRunner().invoke(cli, [command], env=environment, catch_exceptions=False)
+        return CliRunner().invoke(cli, command, env=environment, catch_exceptions=False)
 
     return invoke_command
+
+
+@pytest.fixture(scope="module")
+def unmigrated_database_url(engine):
+    database_name = f"{engine.url.database}_unmigrated"
+    create_database_if_missing(database_name)
+    yield get_database_url(database_name)
+    drop_database(database_name)
+
+
+@pytest.mark.parametrize(
+    "command",
+    ["run-worker", "refresh-estimates", "calibrate-spots", "delete-expired", "import-spots a.csv"],
+)
+def test_command_asks_for_missing_migrations(run_command, unmigrated_database_url, command):
+    result = run_command(command, DATABASE_URL=unmigrated_database_url)
+
+    [line] = result.output.splitlines()
+    assert result.exit_code == 1
+    assert line.endswith(": run `alembic upgrade head`.")
+
+
+def test_api_with_several_processes_stops_on_an_invalid_setting(command_environment):
+    command = "-m uvicorn enxuto.main:create_app --factory --workers 2 --port 0"
+
+    result = subprocess.run(
+        [sys.executable, *command.split()],
+        cwd=SERVER_DIRECTORY,
+        env=os.environ | command_environment | {"ADMIN_SECRET": "short"},
+        capture_output=True,
+        text=True,
+        timeout=60,
+    )
+
+    assert "\nADMIN_SECRET is invalid: " in result.stderr
 
 
 def test_refresh_estimates_stores_an_estimate(session, run_command):
