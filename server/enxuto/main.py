@@ -14,6 +14,7 @@ from enxuto.errors import InvalidRequestError, describe_errors, register_error_h
 from enxuto.estimates import routes as estimate_routes
 from enxuto.guards.access_log import install_access_log_filter
 from enxuto.guards.body_limit import BodyLimitMiddleware
+from enxuto.guards.cache_control import DefaultCacheControlMiddleware
 from enxuto.guards.concurrency import create_concurrency_limit
 from enxuto.guards.rate_limit import WriteRateLimitMiddleware
 from enxuto.photos import routes as photo_routes
@@ -66,6 +67,7 @@ def build_api() -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/reports": MAX_REPORT_BODY_BYTES})
     app.add_middleware(WriteRateLimitMiddleware)
+    app.add_middleware(DefaultCacheControlMiddleware)
     concurrency_limit = create_concurrency_limit()
     for router in ROUTERS:
         dependencies = [] if router in UNLIMITED_ROUTERS else [concurrency_limit]

@@ -55,9 +55,7 @@ class AdminRoute(APIRoute):
 
         async def handle_admin_request(request: Request) -> Response:
             await authenticate_request(request)
-            response = await handle_request(request)
-            response.headers["Cache-Control"] = "no-store"
-            return response
+            return await handle_request(request)
 
         return handle_admin_request
 
