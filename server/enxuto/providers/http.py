@@ -96,7 +96,8 @@ def fetch_body(
         raise ProviderError(f"{path} timed out after {timeout_seconds:g} s") from error
     except (httpx.ConnectError, httpx.ConnectTimeout) as error:
         raise ProviderConnectError(f"{path} is unreachable: {error!r}") from error
-    except httpx.HTTPError as error:
+    except (httpx.HTTPError, ssl.SSLError) as error:
+        # httpx does not wrap a TLS error that occurs after the handshake.
         raise ProviderError(f"{path} failed with {error!r}") from error
 
 

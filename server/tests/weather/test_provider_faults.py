@@ -1,3 +1,5 @@
+import ssl
+
 import httpx
 import pytest
 from sqlalchemy import func, select
@@ -12,6 +14,7 @@ FAULTS = {
     "down": httpx.ConnectError,
     "slow": TimeoutError,
     "disconnected": httpx.RemoteProtocolError,
+    "corrupt TLS record": ssl.SSLError,
     "rate limited": lambda _: httpx.Response(429, json={"error": True, "reason": "Limit"}),
     "bad gateway": lambda _: httpx.Response(502, html="<h1>Bad Gateway</h1>"),
     "truncated": lambda _: httpx.Response(200, text='[{"hourly": {"time": ["2027-07-'),
