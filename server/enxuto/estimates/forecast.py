@@ -5,7 +5,7 @@ from datetime import datetime
 
 import numpy as np
 
-from enxuto.drying.inputs import IndexArray
+from enxuto.drying.inputs import FloatArray, IndexArray
 from enxuto.drying.model import KMH_PER_M_S, advance_state
 from enxuto.drying.state import DRY_INDEX
 from enxuto.estimates.current_state import SPOT_STATES, CurrentState
@@ -30,27 +30,31 @@ def compute_forecasts(
     current_states: Sequence[CurrentState], members: WeatherVariables, now: datetime
 ) -> list[list[HourlyForecast]]:
     """Return the hourly entries for each of `current_states`, none of which may be unknown."""
+    hours = [floor_time(now, HOUR) + index * HOUR for index in range(ENTRY_COUNT)]
     point_indices = find_nearest_points(list_positions([state.spot for state in current_states]))
-    forecasts: list[list[HourlyForecast]] = [[] for _ in current_states]
-    for index, states in enumerate(_simulate_members(current_states, members, point_indices, now)):
-        hour = floor_time(now, HOUR) + index * HOUR
-        states = np.maximum(states, [_get_minimum_index(state, hour) for state in current_states])
-        state_indices = np.percentile(states, STATE_PERCENTILE, axis=0, method="inverted_cdf")
-        # Rounding down keeps a chance just under the percentile from being displayed as 70%.
-        dry_percentages = 100 * (states == DRY_INDEX).sum(axis=0) // len(states)
-        weather_by_point = _summarise_weather(members, index)
-        for entries, state_index, dry_percentage, point_index in zip(
-            forecasts, state_indices, dry_percentages.tolist(), point_indices, strict=True
-        ):
-            entries.append(
-                HourlyForecast(
-                    hour=hour,
-                    state=SPOT_STATES[state_index],
-                    dry_chance=dry_percentage / 100,
-                    **weather_by_point[point_index],
-                )
+    member_count = members.precipitation_mm.shape[1]
+
+    states = np.empty((ENTRY_COUNT, member_count, len(current_states)), dtype=np.int8)
+    for index, indices in enumerate(_simulate_members(current_states, members, point_indices, now)):
+        minimum_indices = [_get_minimum_index(state, hours[index]) for state in current_states]
+        states[index] = np.maximum(indices, minimum_indices)
+    state_indices = np.percentile(states, STATE_PERCENTILE, axis=1, method="inverted_cdf")
+    # Rounding down keeps a chance just under the percentile from being displayed as 70%.
+    dry_percentages = 100 * (states == DRY_INDEX).sum(axis=1) // member_count
+    weather = _summarise_weather(members)
+
+    return [
+        [
+            HourlyForecast(
+                hour=hour,
+                state=SPOT_STATES[state_indices[index, spot_index]],
+                dry_chance=dry_percentages[index, spot_index] / 100,
+                **{name: values[index, point_index] for name, values in weather.items()},
             )
-    return forecasts
+            for index, hour in enumerate(hours)
+        ]
+        for spot_index, point_index in enumerate(point_indices)
+    ]
 
 
 def _simulate_members(
@@ -78,14 +82,12 @@ def _get_minimum_index(current: CurrentState, hour: datetime) -> int:
     return SPOT_STATES.index(current.state) if is_reported else DRY_INDEX
 
 
-def _summarise_weather(members: WeatherVariables, index: int) -> list[dict[str, float]]:
-    """Return the weather fields of entry `index` for each ensemble point."""
-    rain_mm = members.precipitation_mm[index + 1]
-    columns = {
-        "rain_mm": rain_mm.mean(axis=0).round(2),
-        "rain_chance": (rain_mm >= MIN_MEMBER_RAIN_MM).mean(axis=0).round(2),
-        "temp_c": members.temperature_c[index].mean(axis=0).round(1),
-        "wind_kmh": (members.wind_speed_m_s[index].mean(axis=0) * KMH_PER_M_S).round(),
+def _summarise_weather(members: WeatherVariables) -> dict[str, FloatArray]:
+    """Return each weather field of HourlyForecast, with shape (hours, points)."""
+    rain_mm = members.precipitation_mm[1:]
+    return {
+        "rain_mm": rain_mm.mean(axis=1).round(2),
+        "rain_chance": (rain_mm >= MIN_MEMBER_RAIN_MM).mean(axis=1).round(2),
+        "temp_c": members.temperature_c.mean(axis=1).round(1),
+        "wind_kmh": (members.wind_speed_m_s.mean(axis=1) * KMH_PER_M_S).round(),
     }
-    rows = np.column_stack(list(columns.values())).tolist()
-    return [dict(zip(columns, row, strict=True)) for row in rows]
