@@ -52,6 +52,12 @@ class WeatherHistory:
         """Return the time between `start` and `end` that has a rain source."""
         return _integrate_slots(self._cumulative_covered_hours, spot_indices, start, end)
 
+    def has_rain_stopped(self, spot_indices: IndexArray, end: Offsets) -> BoolArray:
+        """Return whether a source shows no rain in the slot before `end`."""
+        start = end - 1 / SLOTS_PER_HOUR
+        is_covered = self.sum_covered_hours(spot_indices, start, end) > 0
+        return is_covered & ~(self.sum_rain_mm(spot_indices, start, end) > 0)
+
     def has_recent_source(self, spot_indices: IndexArray, end: Offsets) -> BoolArray:
         return self.sum_covered_hours(spot_indices, end - MAX_GAP_HOURS, end) > 0
 

@@ -46,6 +46,8 @@ def replay_history(
 
     received_mm = parameters.rain_fraction * history.sum_rain_mm(spot_indices, start, end)
     is_soaked = state.is_under_heavy_rain & (received_mm >= MIN_SOAKING_RAIN_MM)
+    # The last step's mean rate alone would keep a shower's spots soaked until the hour ends.
+    is_soaked &= ~history.has_rain_stopped(spot_indices, end)
     return replace(state, is_under_heavy_rain=is_soaked)
 
 

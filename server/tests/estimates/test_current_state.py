@@ -43,6 +43,14 @@ def test_spot_is_soaked_during_heavy_rain(session, spot):
     assert compute_estimate(session, spot).state == "soaked"
 
 
+def test_spot_stops_being_soaked_within_the_hour_in_which_a_shower_ends(session, spot):
+    create_station_history(session)
+    create_radar_frames(session, get_time(14), get_time(14, 10), 10.0)
+    create_radar_frames(session, get_time(14, 10), get_time(14, 20), 0.0)
+
+    assert compute_estimate(session, spot).state == "damp"
+
+
 def test_dew_makes_a_spot_damp(session, spot):
     create_station_history(session, humidity_percent=98.0)
 
