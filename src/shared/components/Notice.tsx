@@ -22,7 +22,9 @@ export function Notice({ icon: Icon, message, tone = 'info', style }: Props) {
       aria-live="polite"
       style={[styles.notice, style]}
     >
-      <Icon size={16} color={isError ? colors.danger : colors.secondaryText} />
+      <View>
+        <Icon size={16} color={isError ? colors.danger : colors.secondaryText} />
+      </View>
       <AppText variant="label" style={styles.message}>
         {message}
       </AppText>

@@ -9,11 +9,14 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { colors, spacing } from '@/shared/theme/tokens';
 
 import { AppText } from './AppText';
+import { SplitLine } from './SplitLine';
 import { Touchable } from './Touchable';
 
 type RowProps = {
   icon?: LucideIcon;
   title: string;
+  /** A count or status at the end of the title's line. It wraps below a title that needs the width. */
+  badge?: ReactNode;
   description?: string;
   isDestructive?: boolean;
 };
@@ -22,6 +25,7 @@ type RowProps = {
 export function Row({
   icon: Icon,
   title,
+  badge,
   description,
   isDestructive = false,
   children,
@@ -30,9 +34,12 @@ export function Row({
     <View style={styles.row}>
       {Icon && <Icon size={20} color={isDestructive ? colors.danger : colors.accent} />}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
-          {title}
-        </AppText>
+        <SplitLine>
+          <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
+            {title}
+          </AppText>
+          {badge}
+        </SplitLine>
         {description !== undefined && (
           <AppText variant="label" color="secondaryText">
             {description}
@@ -44,13 +51,10 @@ export function Row({
   );
 }
 
-type ButtonRowProps = RowProps & { onPress: () => void; children?: ReactNode };
-
-export function ButtonRow({ onPress, children, ...rowProps }: ButtonRowProps) {
+export function ButtonRow({ onPress, ...rowProps }: RowProps & { onPress: () => void }) {
   return (
     <Touchable onPress={onPress}>
       <Row {...rowProps}>
-        {children}
         <ChevronRight size={18} color={colors.secondaryText} />
       </Row>
     </Touchable>

@@ -7,8 +7,8 @@ import { spacing } from '@/shared/theme/tokens';
 
 import { PullToRefresh } from './PullToRefresh';
 
-// Keeps a focused field and its error clear of the ScreenFooter, which rides on the keyboard.
-const KEYBOARD_OFFSET = 128;
+// Keeps a focused field and its error clear of a ScreenFooter with a Notice above the keyboard.
+const KEYBOARD_OFFSET = 160;
 
 type Props = { onRefresh?: () => Promise<unknown>; children: ReactNode };
 

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { countCodePoints } from '@/shared/text';
@@ -7,7 +7,7 @@ import { colors, radii, spacing } from '@/shared/theme/tokens';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 
-type Props = Omit<TextInputProps, 'style' | 'maxLength'> & {
+type Props = Omit<TextInputProps, 'style' | 'maxLength' | 'onFocus'> & {
   label: string;
   /** Uses `label` only as the accessible name and the placeholder. */
   isLabelHidden?: boolean;
@@ -22,19 +22,32 @@ export function TextField({
   isLabelHidden = false,
   characterLimit,
   errorMessage,
+  onBlur,
   ...inputProps
 }: Props) {
+  const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCodePoints(inputProps.value ?? '');
   return (
     <View style={styles.field}>
       {!isLabelHidden && <AppText variant="labelStrong">{label}</AppText>}
-      <View style={[styles.frame, errorMessage !== undefined && styles.invalid]}>
+      <View
+        style={[
+          styles.frame,
+          isFocused && styles.focused,
+          errorMessage !== undefined && styles.invalid,
+        ]}
+      >
         <TextInput
           aria-label={label}
           accessibilityHint={errorMessage}
           placeholder={isLabelHidden ? label : undefined}
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.accent}
+          onFocus={() => setIsFocused(true)}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           {...inputProps}
         />
@@ -62,14 +75,22 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  invalid: { borderColor: colors.danger },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: 48,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.control,
+    // The frame, which includes the counter, shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     color: colors.text,
     fontSize: 16,
   },

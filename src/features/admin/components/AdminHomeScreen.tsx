@@ -48,16 +48,14 @@ export function AdminHomeScreen() {
               icon={Inbox}
               title={t('admin.suggestions.title')}
               onPress={() => router.push('/admin/suggestions')}
-            >
-              <PendingCountBadge count={suggestionCount} />
-            </ButtonRow>
+              badge={<PendingCountBadge count={suggestionCount} />}
+            />
             <ButtonRow
               icon={Flag}
               title={t('admin.reports.title')}
               onPress={() => router.push('/admin/reports')}
-            >
-              <PendingCountBadge count={reportCount} />
-            </ButtonRow>
+              badge={<PendingCountBadge count={reportCount} />}
+            />
           </RowGroup>
         </Section>
         <Section title={t('tabs.spots')}>
@@ -66,9 +64,8 @@ export function AdminHomeScreen() {
               icon={MapPinPen}
               title={t('admin.spots.all')}
               onPress={() => router.push('/admin/spots')}
-            >
-              {spotCount !== undefined && <Badge label={String(spotCount)} />}
-            </ButtonRow>
+              badge={spotCount !== undefined && <Badge label={String(spotCount)} />}
+            />
             <ButtonRow
               icon={MapPinPlus}
               title={t('admin.spots.add')}

@@ -83,9 +83,8 @@ function AdminSpotRow({ spot }: { spot: Spot }) {
           t(`spots.surfaces.${spot.surface}`),
         ])}
         onPress={() => router.push({ pathname: '/admin/spots/[id]', params: { id: spot.id } })}
-      >
-        {spot.status !== 'active' && <Badge icon={EyeOff} label={t('admin.spots.hidden')} />}
-      </ButtonRow>
+        badge={spot.status !== 'active' && <Badge icon={EyeOff} label={t('admin.spots.hidden')} />}
+      />
     </RowGroup>
   );
 }

@@ -38,6 +38,7 @@ export function ApproveSuggestionScreen() {
           title={title}
           defaultValues={getSuggestionValues(suggestion)}
           mutation={mutation}
+          suggestionNote={suggestion.note}
         />
       )}
     />

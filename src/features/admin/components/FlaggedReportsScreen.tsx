@@ -11,13 +11,13 @@ import { Button } from '@/shared/components/Button';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
+import { SplitLine } from '@/shared/components/SplitLine';
 import { StatusMessage } from '@/shared/components/StatusMessage';
 import { RequestErrorNotice } from '@/shared/forms/RequestErrorNotice';
 
 import { Badge } from './Badge';
 import { CardActions } from './CardActions';
 import { QueryList } from './QueryList';
-import { SplitLine } from './SplitLine';
 import { useFlaggedReports, useModerateReport } from '../queries/reports';
 
 export function FlaggedReportsScreen() {

@@ -6,9 +6,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ProviderStatus } from '@/core/api/types';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { AppText } from '@/shared/components/AppText';
+import { SplitLine } from '@/shared/components/SplitLine';
 
 import { Badge } from './Badge';
-import { SplitLine } from './SplitLine';
 import type { ProviderHealth } from '../providerHealth';
 
 const badgeProps = {

@@ -7,12 +7,12 @@ import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
+import { SplitLine } from '@/shared/components/SplitLine';
 import { joinDetails } from '@/shared/text';
 import { colors, radii, spacing } from '@/shared/theme/tokens';
 
 import { ProviderHealthLine } from './ProviderHealthLine';
 import { QueryList } from './QueryList';
-import { SplitLine } from './SplitLine';
 import { getProviderHealth, isOutage } from '../providerHealth';
 import { useProviderStatuses } from '../queries/providers';
 

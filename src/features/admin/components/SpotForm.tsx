@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Check from 'lucide-react-native/icons/check';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -9,6 +10,7 @@ import { areaValues } from '@/core/api/generated/schema';
 import type { Spot } from '@/core/api/types';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { BasicSpotForm } from '@/features/suggestions/components/BasicSpotForm';
+import { Notice } from '@/shared/components/Notice';
 import { FormChoiceField } from '@/shared/forms/FormChoiceField';
 import { FormTextField } from '@/shared/forms/FormTextField';
 import { navigateBack } from '@/shared/navigation';
@@ -22,10 +24,12 @@ type Props = {
   defaultValues: SpotFormValues;
   mutation: SpotMutation;
   editedSpot?: Spot;
+  /** Shown beside the access field, which the curator writes from it. */
+  suggestionNote?: string | null;
 };
 
 /** Creates a spot, or edits, hides and restores `editedSpot`. It closes once `mutation` succeeds. */
-export function SpotForm({ title, defaultValues, mutation, editedSpot }: Props) {
+export function SpotForm({ title, defaultValues, mutation, editedSpot, suggestionNote }: Props) {
   const { t } = useLocalizer();
   const form = useForm({ resolver: zodResolver(createSpotSchema(t)), defaultValues });
 
@@ -64,6 +68,7 @@ export function SpotForm({ title, defaultValues, mutation, editedSpot }: Props) 
         label={t('spots.gettingThere')}
         characterLimit={constraints.SpotFields.access.maxLength}
       />
+      {suggestionNote ? <Notice icon={MessageSquareText} message={suggestionNote} /> : null}
       {editedSpot && <SpotStatusRows dryingFactor={editedSpot.dryingFactor} />}
     </BasicSpotForm>
   );

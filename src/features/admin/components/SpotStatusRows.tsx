@@ -30,9 +30,8 @@ export function SpotStatusRows({ dryingFactor }: Props) {
         icon={Gauge}
         title={t('admin.spots.dryingFactor')}
         description={t('admin.spots.dryingFactorDetail')}
-      >
-        <AppText variant="heading">{formatFactor(dryingFactor)}</AppText>
-      </Row>
+        badge={<AppText variant="heading">{formatFactor(dryingFactor)}</AppText>}
+      />
     </RowGroup>
   );
 }

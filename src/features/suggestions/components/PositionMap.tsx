@@ -4,11 +4,13 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { MapHandle } from '@/core/adapters/map/MapAdapter';
 import { useAdapters } from '@/core/adapters/useAdapters';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { createPins } from '@/features/map/pins';
+import { useSpots } from '@/features/spots/hooks/useSpots';
 import type { Coordinate } from '@/shared/geography';
 import { useIsMotionReduced } from '@/shared/hooks/useIsMotionReduced';
 import { colors, radii } from '@/shared/theme/tokens';
 
-const STREET_ZOOM = 15;
+const STREET_ZOOM = 14;
 
 // The map takes every touch that starts on it, so it must leave room to scroll the screen.
 const WINDOW_HEIGHT_FRACTION = 0.28;
@@ -21,10 +23,11 @@ type Props = {
   onMove?: (position: Coordinate) => void;
 };
 
-/** A framed street map with one pin at `position`. */
+/** A framed street map that marks `position` among the existing spots. */
 export function PositionMap({ position, center: { lat, lon }, pinLabel, onMove }: Props) {
   const { t } = useLocalizer();
   const { MapView } = useAdapters().map;
+  const { spots } = useSpots();
   const { height } = useWindowDimensions();
   const isAnimated = !useIsMotionReduced();
   const mapRef = useRef<MapHandle>(null);
@@ -38,6 +41,7 @@ export function PositionMap({ position, center: { lat, lon }, pinLabel, onMove }
       ref={mapRef}
       label={t('tabs.map')}
       initialCamera={{ center: { lat, lon }, zoom: STREET_ZOOM }}
+      pins={createPins(spots, { hourOffset: 0, zoom: STREET_ZOOM, selectedSpotId: undefined }, t)}
       locationPin={{ coordinate: position, label: pinLabel, onMove }}
       style={[styles.map, { height: Math.round(height * WINDOW_HEIGHT_FRACTION) }]}
     />

@@ -2,7 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Send from 'lucide-react-native/icons/send';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 
 import { constraints } from '@/core/api/generated/constraints';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
@@ -28,6 +30,12 @@ export function SuggestScreen() {
     resolver: zodResolver(createSuggestionSchema(t)),
     defaultValues: { ...createBasicSpotValues(initialPosition), note: '' },
   });
+
+  useEffect(() => {
+    if (mutation.isSuccess) {
+      AccessibilityInfo.announceForAccessibility(t('suggestions.sentTitle'));
+    }
+  }, [mutation.isSuccess, t]);
 
   if (mutation.isSuccess) {
     return (
