@@ -1,5 +1,5 @@
 import { createSpot, MINUTE_MS, NOW } from './factories';
-import { renderApp } from './renderApp';
+import { advanceTime, renderApp } from './renderApp';
 import { adminSecret } from '../dev/admin-secret.json';
 import { createMemorySecretStorage } from '../dev/stand-ins/createMemorySecretStorage';
 
@@ -48,5 +48,11 @@ export const adminRoutes = {
 export async function renderUnlockedApp(url, routes = {}) {
   const secretStorage = createMemorySecretStorage();
   await secretStorage.writeSecret(SECRET_STORAGE_KEY, adminSecret);
-  return renderApp(url, { routes: { ...adminRoutes, ...routes }, adapters: { secretStorage } });
+  const app = await renderApp(url, {
+    routes: { ...adminRoutes, ...routes },
+    adapters: { secretStorage },
+  });
+  // The admin queries start only after the secret is read.
+  await advanceTime();
+  return app;
 }

@@ -1,0 +1,170 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from 'expo-router/testing-library';
+
+import { createEmptyResponse, createSuggestion, renderUnlockedApp } from '@test/admin';
+import { createSpot } from '@test/factories';
+import { createErrorResponse, createPendingPromise, failWithNetworkError } from '@test/fakeApi';
+import { fillField, findRequests, pressControl, readRequestBodies } from '@test/forms';
+import { emitMapReady, getPin } from '@test/map';
+import { advanceTime } from '@test/renderApp';
+
+const LIST_ROUTE = 'GET /admin/suggestions';
+const APPROVE_ROUTE = 'POST /admin/suggestions/ledges/approve';
+const REJECT_ROUTE = 'POST /admin/suggestions/ledges/reject';
+
+function renderQueue(routes) {
+  return renderUnlockedApp('/admin/suggestions', routes);
+}
+
+function respondAlreadyReviewed() {
+  return createErrorResponse(409, 'suggestion_already_reviewed', { fields: ['id'] });
+}
+
+async function approveSuggestion() {
+  await pressControl('Approve');
+  await pressControl('City', 'radio');
+  await fillField('Short name for widgets', 'Sodré');
+  await fillField('Getting there', 'Behind the ferry terminal.');
+  await pressControl('Add to the map');
+}
+
+async function returnToForeground() {
+  act(() => focusManager.setFocused(false));
+  act(() => focusManager.setFocused(true));
+  await advanceTime(5_000);
+}
+
+test('shows the selected suggestion on a single map', async () => {
+  const ramp = createSuggestion({ id: 'ramp', name: 'Caparica ramp', lat: 38.64, lon: -9.23 });
+  await renderQueue({ [LIST_ROUTE]: [createSuggestion(), ramp] });
+  emitMapReady();
+
+  await pressControl(/^Caparica ramp/);
+
+  expect(screen.getAllByTestId('map')).toHaveLength(1);
+  expect(getPin('location')).toHaveProp('coordinate', { latitude: 38.64, longitude: -9.23 });
+});
+
+test('points out a suggestion that is close to an existing spot', async () => {
+  await renderQueue({ [LIST_ROUTE]: [createSuggestion({ lat: 38.7217, lon: -9.19002 })] });
+
+  expect(screen.getByText(/^Skatepark de Monsanto is already on the map/)).toBeOnTheScreen();
+});
+
+test('shows a skeleton while the queue loads', async () => {
+  await renderQueue({ [LIST_ROUTE]: createPendingPromise });
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('loads the queue on retry after a failure', async () => {
+  const { api } = await renderQueue({ [LIST_ROUTE]: failWithNetworkError });
+  await advanceTime(5_000);
+  api.routes[LIST_ROUTE] = [createSuggestion()];
+
+  await pressControl('Try again');
+
+  expect(screen.getByText('Three waxed ledges.')).toBeOnTheScreen();
+});
+
+test('a failed refetch keeps the queue and shows its age', async () => {
+  const { api } = await renderQueue();
+  api.routes[LIST_ROUTE] = failWithNetworkError;
+
+  await returnToForeground();
+
+  expect(screen.getByText('Three waxed ledges.')).toBeOnTheScreen();
+  expect(screen.getByText('Last updated 11:10')).toBeOnTheScreen();
+});
+
+test("approving sends the suggestion's fields with the completed ones", async () => {
+  const { api } = await renderQueue({ [APPROVE_ROUTE]: createSpot({ id: 'sodre' }) });
+
+  await approveSuggestion();
+
+  expect(await readRequestBodies(api, APPROVE_ROUTE)).toEqual([
+    {
+      name: 'Ledges do Cais do Sodré',
+      lat: 38.7055,
+      lon: -9.1455,
+      surface: 'tile',
+      covered: 'partial',
+      area: 'city',
+      nameShort: 'Sodré',
+      access: 'Behind the ferry terminal.',
+    },
+  ]);
+});
+
+test('a name of at most 12 characters prefills the short name', async () => {
+  await renderQueue({ [LIST_ROUTE]: [createSuggestion({ name: 'Ledges Sodré' })] });
+
+  await pressControl('Approve');
+
+  expect(screen.getByLabelText('Short name for widgets')).toHaveDisplayValue('Ledges Sodré');
+});
+
+test("the approval form shows the suggester's note", async () => {
+  await renderUnlockedApp('/admin/suggestions/ledges');
+
+  expect(screen.getByText('Three waxed ledges.')).toBeOnTheScreen();
+});
+
+test('an approved suggestion leaves the queue before the refetch ends', async () => {
+  const { api } = await renderQueue({ [APPROVE_ROUTE]: createSpot({ id: 'sodre' }) });
+  api.routes[LIST_ROUTE] = createPendingPromise;
+
+  await approveSuggestion();
+
+  expect(screen.getByText('No suggestions waiting')).toBeOnTheScreen();
+});
+
+test('a refetch without the suggestion keeps the approval form', async () => {
+  const { api } = await renderUnlockedApp('/admin/suggestions/ledges');
+  await fillField('Getting there', 'By ferry.');
+  api.routes[LIST_ROUTE] = [];
+
+  await returnToForeground();
+
+  expect(screen.getByLabelText('Getting there')).toHaveDisplayValue('By ferry.');
+});
+
+test('says so when the suggestion to approve was already rejected', async () => {
+  await renderQueue({ [APPROVE_ROUTE]: respondAlreadyReviewed });
+
+  await approveSuggestion();
+
+  expect(screen.getByText('This suggestion has already been reviewed.')).toBeOnTheScreen();
+});
+
+test('cancelling the rejection sends nothing', async () => {
+  const { api } = await renderQueue();
+  await pressControl('Reject');
+
+  await pressControl('Cancel');
+
+  expect(findRequests(api, REJECT_ROUTE)).toEqual([]);
+});
+
+test('a confirmed rejection removes the suggestion', async () => {
+  const { api } = await renderQueue({ [REJECT_ROUTE]: createEmptyResponse });
+  api.routes[LIST_ROUTE] = createPendingPromise;
+  await pressControl('Reject');
+
+  await pressControl('Reject');
+
+  expect(screen.getByText('No suggestions waiting')).toBeOnTheScreen();
+  expect(screen.queryByText('Reject this suggestion?')).not.toBeOnTheScreen();
+});
+
+test.each([
+  [/^That didn’t go through/, failWithNetworkError],
+  [/already been reviewed/, respondAlreadyReviewed],
+])('a failed rejection shows %s', async (expectedMessage, respond) => {
+  await renderQueue({ [REJECT_ROUTE]: respond });
+  await pressControl('Reject');
+
+  await pressControl('Reject');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
