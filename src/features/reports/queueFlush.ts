@@ -66,7 +66,7 @@ export async function flushReportQueue(
       await handleFailedAttempt(report, classifyFailure(error));
       continue;
     }
-    await markReportSent(report, photoStorage);
     onSent(report);
+    await markReportSent(report, photoStorage);
   }
 }

@@ -5,7 +5,7 @@ import type { PhotoStorage } from '@/core/adapters/photoStorage/PhotoStorage';
 import { type QueuedReport, useReportQueueStore } from '@/core/storage/stores/reportQueueStore';
 import { deleteUnqueuedPhotos } from '@/features/photos/photoCleanup';
 
-import { isWithinReportInterval, REPORT_INTERVAL_MS } from './reportInterval';
+import { getWaitMinutes, isWithinReportInterval, REPORT_INTERVAL_MS } from './reportInterval';
 
 export type NewReport = Omit<QueuedReport, 'id' | 'observedAt' | 'failedAttemptCount' | 'failure'>;
 
@@ -24,14 +24,21 @@ function getOtherReports(reportId: string): QueuedReport[] {
   return useReportQueueStore.getState().queuedReports.filter(({ id }) => id !== reportId);
 }
 
-/** Throws, and leaves the queue unchanged, if the report cannot be written. */
-export async function enqueueReport(newReport: NewReport): Promise<void> {
+/**
+ * Returns false within 10 minutes of this phone's last report of the spot, and throws if the write
+ * fails. Both leave the queue unchanged.
+ */
+export async function enqueueReport(newReport: NewReport): Promise<boolean> {
+  if (getWaitMinutes(useReportQueueStore.getState(), newReport.spotId, Date.now()) > 0) {
+    return false;
+  }
   const report = { ...newReport, ...NO_ATTEMPTS, id: Crypto.randomUUID(), observedAt: Date.now() };
   unwrittenIds.add(report.id);
   try {
     await useReportQueueStore.setState(({ queuedReports }) => ({
       queuedReports: [...queuedReports, report],
     }));
+    return true;
   } catch (error) {
     await useReportQueueStore.setState({ queuedReports: getOtherReports(report.id) });
     throw error;

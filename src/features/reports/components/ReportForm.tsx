@@ -37,8 +37,7 @@ export function ReportForm({ spot }: Props) {
   const { isDirty, errors } = useFormState({ control: form.control });
   const photoDraft = usePhotoDraft();
   const { photos, progress, reviewIndex } = photoDraft;
-  const { status, waitMinutes, submitReport } = useReportSubmission(spot.id);
-  const isQueued = status === 'success';
+  const { isPending, isError, isQueued, waitMinutes, submitReport } = useReportSubmission(spot.id);
   const isReviewing = reviewIndex !== null;
   const isFilled = isDirty || photos.length > 0 || progress !== null;
 
@@ -73,9 +72,7 @@ export function ReportForm({ spot }: Props) {
             {errors.state?.message && (
               <Notice tone="error" icon={CircleAlert} message={errors.state.message} />
             )}
-            {status === 'error' && (
-              <Notice tone="error" icon={CircleAlert} message={t('reports.saveError')} />
-            )}
+            {isError && <Notice tone="error" icon={CircleAlert} message={t('reports.saveError')} />}
             {waitMinutes > 0 && (
               <Notice
                 tone="error"
@@ -87,7 +84,7 @@ export function ReportForm({ spot }: Props) {
               icon={Send}
               label={t('reports.send')}
               disabled={photoDraft.isBusy}
-              isBusy={status === 'pending' || isQueued}
+              isBusy={isPending || isQueued}
               onPress={() => void form.handleSubmit(submitValues)()}
             />
           </ScreenFooter>

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
+import { useState } from 'react';
 
 import { useReportQueueStore } from '@/core/storage/stores/reportQueueStore';
 import { useNow } from '@/core/time/useNow';
@@ -9,10 +10,11 @@ import { getWaitMinutes } from '../reportInterval';
 import { enqueueReport, type NewReport } from '../reportQueue';
 
 type ReportSubmission = {
-  /** `success` once the report is in the stored queue. */
-  status: 'idle' | 'pending' | 'success' | 'error';
+  isPending: boolean;
+  isError: boolean;
+  isQueued: boolean;
+  /** The wait that an earlier report causes. `submitReport` does nothing during it. */
   waitMinutes: number;
-  /** Does nothing within 10 minutes of this phone's last report of the spot. */
   submitReport: (report: NewReport) => void;
 };
 
@@ -20,21 +22,25 @@ export function useReportSubmission(spotId: string): ReportSubmission {
   const now = useNow();
   const waitMinutes = useReportQueueStore((state) => getWaitMinutes(state, spotId, now));
   const flushQueue = useQueueFlush();
-  const { mutate, status } = useMutation({
+  // After a double press, the mutation's own result is that of the refused second call.
+  const [isQueued, setIsQueued] = useState(false);
+  const { mutate, isPending, isError } = useMutation({
     mutationFn: enqueueReport,
-    onSuccess: () => {
-      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-      flushQueue();
+    onSuccess: (isAccepted) => {
+      const { Success, Warning } = Haptics.NotificationFeedbackType;
+      void Haptics.notificationAsync(isAccepted ? Success : Warning);
+      if (isAccepted) {
+        setIsQueued(true);
+        flushQueue();
+      }
     },
   });
 
-  function submitReport(report: NewReport) {
-    if (getWaitMinutes(useReportQueueStore.getState(), spotId, Date.now()) > 0) {
-      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
-    } else {
-      mutate(report);
-    }
-  }
-
-  return { status, waitMinutes: status === 'idle' ? waitMinutes : 0, submitReport };
+  return {
+    isPending,
+    isError,
+    isQueued,
+    waitMinutes: isPending || isQueued ? 0 : waitMinutes,
+    submitReport: mutate,
+  };
 }
