@@ -33,6 +33,17 @@ jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ getCamera:
 jest.requireActual('react-native').UIManager.hasViewManagerConfig = (name) =>
   name === 'AIRGoogleMap';
 
+// photos.ts gives these functions their results.
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+
 // FlashList measures native views to decide how many rows to render.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

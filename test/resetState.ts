@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { Paths } from 'expo-file-system';
 
 import { queryClient } from '@/core/api/queryClient';
 import { resetPersistedStores } from '@/core/storage/persistedStores';
@@ -15,6 +16,9 @@ beforeEach(async () => {
   focusManager.setFocused(true);
   await resetPersistedStores();
   await AsyncStorage.clear();
+  for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) {
+    entry.delete();
+  }
   jest.clearAllMocks();
   resetNotificationCenter();
   setSystemLocale();

@@ -1,6 +1,6 @@
 import { API_URL } from './environment';
 
-async function fetchJson(path) {
+export async function fetchJson(path) {
   return (await fetch(`${API_URL}${path}`)).json();
 }
 
