@@ -16,6 +16,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Chip } from '@/shared/components/Chip';
 import { Notice } from '@/shared/components/Notice';
 import { RowGroup } from '@/shared/components/RowGroup';
+import { Section } from '@/shared/components/Section';
 import { spacing } from '@/shared/theme/tokens';
 
 import { WidgetSpotRow } from './WidgetSpotRow';
@@ -38,7 +39,7 @@ export function WidgetGallery({ spot }: Props) {
   });
 
   return (
-    <>
+    <Section title={t('widgets.add')}>
       <RowGroup>
         <WidgetSpotRow
           title={spot.name}
@@ -68,7 +69,7 @@ export function WidgetGallery({ spot }: Props) {
       {(pinRequest.isError || pinRequest.data === false) && (
         <Notice icon={Info} message={t('widgets.addUnavailable')} />
       )}
-    </>
+    </Section>
   );
 }
 

@@ -11,8 +11,8 @@ export function WidgetSetup() {
     <>
       {previewSpot && (
         <>
-          <WidgetGallery spot={previewSpot} />
           <InstalledWidgets spots={spots} />
+          <WidgetGallery spot={previewSpot} />
         </>
       )}
       <WidgetSteps />
