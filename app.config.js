@@ -18,6 +18,15 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
     entitlements: { 'com.apple.security.application-groups': ['group.app.enxuto'] },
+    privacyManifests: {
+      // Reason 1C8F.1: the app shares user defaults with its widgets through the App Group.
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
