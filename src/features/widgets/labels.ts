@@ -139,9 +139,12 @@ export function buildLabelTable(localizer: Localizer): Record<string, TextCandid
 
 export type LabelFormatter = (label: Label) => TextCandidates;
 
+const templateCache = new WeakMap<Localizer, Record<string, TextCandidates>>();
+
 /** Gives the same texts as a lookup in the label table, without formatting the unused values. */
 export function createLabelFormatter(localizer: Localizer): LabelFormatter {
-  const templates = buildTemplates(localizer);
+  const templates = templateCache.get(localizer) ?? buildTemplates(localizer);
+  templateCache.set(localizer, templates);
   return ({ phrase, day, value }) => {
     const [long = '', short = long] = value ? formatValue(value, localizer) : [];
     return (templates[day ? `${phrase}.${day}` : phrase] ?? []).map((template) =>

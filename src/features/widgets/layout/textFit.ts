@@ -39,10 +39,16 @@ export type TextBox = {
 
 export type FittedText = { text: string; fontSize: number; lineCount: number; height: number };
 
+const characterWidthCache: Record<string, number> = {};
+
+function getCharacterWidth(character: string): number {
+  characterWidthCache[character] ??=
+    CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_CHARACTER_WIDTH;
+  return characterWidthCache[character];
+}
+
 export function estimateTextWidth(text: string, font: WidgetFont, fontSize: number): number {
-  const widthEm = Array.from(text)
-    .map((character) => CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1])
-    .reduce<number>((sum, width) => sum + (width ?? DEFAULT_CHARACTER_WIDTH), 0);
+  const widthEm = Array.from(text, getCharacterWidth).reduce((sum, width) => sum + width, 0);
   return widthEm * FONT_WIDTH_FACTORS[font] * fontSize;
 }
 
