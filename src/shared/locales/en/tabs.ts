@@ -1,6 +1,0 @@
-export const tabs = {
-  map: 'Map',
-  spots: 'Spots',
-  favourites: 'Favourites',
-  settings: 'Settings',
-};

@@ -1,9 +1,0 @@
-import type { Translations } from '../types';
-
-export const states: Translations['states'] = {
-  dry: 'Seco',
-  damp: 'Húmido',
-  puddles: 'Poças',
-  soaked: 'Encharcado',
-  unknown: 'Sem dados',
-};
