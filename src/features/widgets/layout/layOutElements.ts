@@ -29,7 +29,7 @@ type TextStyle = Omit<TextBox, 'width'>;
 const STYLE_METRICS = {
   small: { paddingY: 11, headlineSizes: [21, 30], maxHeadlineHeight: 40.6, headlineLineCount: 2 },
   medium: { paddingY: 11, headlineSizes: [19, 30], maxHeadlineHeight: 40.6, headlineLineCount: 1 },
-  lockScreen: { paddingY: 6, headlineSizes: [16, 16], maxHeadlineHeight: 22, headlineLineCount: 1 },
+  lockScreen: { paddingY: 6, headlineSizes: [16, 16], maxHeadlineHeight: 22, headlineLineCount: 2 },
 } as const;
 
 const PADDING_X = 13;
