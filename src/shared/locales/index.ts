@@ -2,10 +2,11 @@ import type { MakePlural } from 'i18n-js';
 import * as pluralizers from 'make-plural';
 
 import { en } from './en';
+import { fi } from './fi';
 import { pt } from './pt';
 import type { Translations } from './types';
 
-export const LANGUAGES = ['en', 'pt'] as const;
+export const LANGUAGES = ['en', 'fi', 'pt'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 type LocaleDefinition = {
@@ -25,6 +26,13 @@ export const locales: Record<Language, LocaleDefinition> = {
     script: 'Latn',
     pluralizer: pluralizers.en,
     translations: en,
+  },
+  fi: {
+    nativeName: 'Suomi',
+    intlLocale: 'fi',
+    script: 'Latn',
+    pluralizer: pluralizers.fi,
+    translations: fi,
   },
   pt: {
     nativeName: 'Português',
