@@ -1,12 +1,14 @@
 import type { MakePlural } from 'i18n-js';
 import * as pluralizers from 'make-plural';
 
+import { ar } from './ar';
 import { en } from './en';
 import { fi } from './fi';
+import { ja } from './ja';
 import { pt } from './pt';
 import type { Translations } from './types';
 
-export const LANGUAGES = ['en', 'fi', 'pt'] as const;
+export const LANGUAGES = ['ar', 'en', 'fi', 'ja', 'pt'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 type LocaleDefinition = {
@@ -20,6 +22,13 @@ type LocaleDefinition = {
 };
 
 export const locales: Record<Language, LocaleDefinition> = {
+  ar: {
+    nativeName: 'العربية',
+    intlLocale: 'ar-u-nu-latn',
+    script: 'Arab',
+    pluralizer: pluralizers.ar,
+    translations: ar,
+  },
   en: {
     nativeName: 'English',
     intlLocale: 'en',
@@ -33,6 +42,13 @@ export const locales: Record<Language, LocaleDefinition> = {
     script: 'Latn',
     pluralizer: pluralizers.fi,
     translations: fi,
+  },
+  ja: {
+    nativeName: '日本語',
+    intlLocale: 'ja',
+    script: 'Jpan',
+    pluralizer: pluralizers.ja,
+    translations: ja,
   },
   pt: {
     nativeName: 'Português',
