@@ -2,13 +2,14 @@ import type { MakePlural } from 'i18n-js';
 import * as pluralizers from 'make-plural';
 
 import { ar } from './ar';
+import { de } from './de';
 import { en } from './en';
 import { fi } from './fi';
 import { ja } from './ja';
 import { pt } from './pt';
 import type { Translations } from './types';
 
-export const LANGUAGES = ['ar', 'en', 'fi', 'ja', 'pt'] as const;
+export const LANGUAGES = ['ar', 'de', 'en', 'fi', 'ja', 'pt'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 type LocaleDefinition = {
@@ -28,6 +29,13 @@ export const locales: Record<Language, LocaleDefinition> = {
     script: 'Arab',
     pluralizer: pluralizers.ar,
     translations: ar,
+  },
+  de: {
+    nativeName: 'Deutsch',
+    intlLocale: 'de',
+    script: 'Latn',
+    pluralizer: pluralizers.de,
+    translations: de,
   },
   en: {
     nativeName: 'English',
