@@ -2,14 +2,18 @@ import type { MakePlural } from 'i18n-js';
 import * as pluralizers from 'make-plural';
 
 import { ar } from './ar';
+import { cs } from './cs';
+import { da } from './da';
 import { de } from './de';
 import { en } from './en';
 import { fi } from './fi';
 import { ja } from './ja';
+import { nb } from './nb';
+import { pl } from './pl';
 import { pt } from './pt';
 import type { Translations } from './types';
 
-export const LANGUAGES = ['ar', 'de', 'en', 'fi', 'ja', 'pt'] as const;
+export const LANGUAGES = ['ar', 'cs', 'da', 'de', 'en', 'fi', 'ja', 'nb', 'pl', 'pt'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 type LocaleDefinition = {
@@ -29,6 +33,20 @@ export const locales: Record<Language, LocaleDefinition> = {
     script: 'Arab',
     pluralizer: pluralizers.ar,
     translations: ar,
+  },
+  cs: {
+    nativeName: 'Čeština',
+    intlLocale: 'cs',
+    script: 'Latn',
+    pluralizer: pluralizers.cs,
+    translations: cs,
+  },
+  da: {
+    nativeName: 'Dansk',
+    intlLocale: 'da',
+    script: 'Latn',
+    pluralizer: pluralizers.da,
+    translations: da,
   },
   de: {
     nativeName: 'Deutsch',
@@ -57,6 +75,20 @@ export const locales: Record<Language, LocaleDefinition> = {
     script: 'Jpan',
     pluralizer: pluralizers.ja,
     translations: ja,
+  },
+  nb: {
+    nativeName: 'Norsk bokmål',
+    intlLocale: 'nb',
+    script: 'Latn',
+    pluralizer: pluralizers.nb,
+    translations: nb,
+  },
+  pl: {
+    nativeName: 'Polski',
+    intlLocale: 'pl',
+    script: 'Latn',
+    pluralizer: pluralizers.pl,
+    translations: pl,
   },
   pt: {
     nativeName: 'Português',
