@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
@@ -20,8 +21,13 @@ export function ReportFooter({ spotId }: Props) {
       (report) => report.spotId === spotId && now - report.observedAt < millisecondsInMinute,
     ),
   );
+  // The unsent report's own card can be scrolled out of view when the form closes.
+  const hasUnsentReport = useReportQueueStore(({ queuedReports }) =>
+    queuedReports.some((report) => report.spotId === spotId),
+  );
   return (
     <ScreenFooter>
+      {hasUnsentReport && <Notice icon={Clock} message={t('reports.unsent')} />}
       {isJustSent && <Notice icon={Check} message={t('reports.sent')} />}
       <Button
         icon={Megaphone}

@@ -96,6 +96,12 @@ test('a confirmed "Discard" deletes the report and its photos', async () => {
   expect(await nativePhotoStorage.listPhotoPaths()).toEqual([]);
 });
 
+test("the spot's footer says that a report is unsent", async () => {
+  await renderRejectedReport('/spot/monsanto');
+
+  expect(screen.getByRole('status', { name: 'Not sent yet' })).toBeOnTheScreen();
+});
+
 test("a spot's page omits another spot's unsent report", async () => {
   await storeQueuedReport({ spotId: 'campolide', failure: 'tooOld' });
 
