@@ -7,13 +7,30 @@ import { da } from './da';
 import { de } from './de';
 import { en } from './en';
 import { fi } from './fi';
+import { hu } from './hu';
 import { ja } from './ja';
 import { nb } from './nb';
 import { pl } from './pl';
 import { pt } from './pt';
+import { ru } from './ru';
 import type { Translations } from './types';
+import { uk } from './uk';
 
-export const LANGUAGES = ['ar', 'cs', 'da', 'de', 'en', 'fi', 'ja', 'nb', 'pl', 'pt'] as const;
+export const LANGUAGES = [
+  'ar',
+  'cs',
+  'da',
+  'de',
+  'en',
+  'fi',
+  'hu',
+  'ja',
+  'nb',
+  'pl',
+  'pt',
+  'ru',
+  'uk',
+] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 type LocaleDefinition = {
@@ -69,6 +86,13 @@ export const locales: Record<Language, LocaleDefinition> = {
     pluralizer: pluralizers.fi,
     translations: fi,
   },
+  hu: {
+    nativeName: 'Magyar',
+    intlLocale: 'hu',
+    script: 'Latn',
+    pluralizer: pluralizers.hu,
+    translations: hu,
+  },
   ja: {
     nativeName: '日本語',
     intlLocale: 'ja',
@@ -96,5 +120,19 @@ export const locales: Record<Language, LocaleDefinition> = {
     script: 'Latn',
     pluralizer: pluralizers.pt_PT,
     translations: pt,
+  },
+  ru: {
+    nativeName: 'Русский',
+    intlLocale: 'ru',
+    script: 'Cyrl',
+    pluralizer: pluralizers.ru,
+    translations: ru,
+  },
+  uk: {
+    nativeName: 'Українська',
+    intlLocale: 'uk',
+    script: 'Cyrl',
+    pluralizer: pluralizers.uk,
+    translations: uk,
   },
 };
