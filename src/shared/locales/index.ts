@@ -2,33 +2,47 @@ import type { MakePlural } from 'i18n-js';
 import * as pluralizers from 'make-plural';
 
 import { ar } from './ar';
+import { ca } from './ca';
 import { cs } from './cs';
 import { da } from './da';
 import { de } from './de';
 import { en } from './en';
+import { es } from './es';
 import { fi } from './fi';
+import { fr } from './fr';
 import { hu } from './hu';
+import { it } from './it';
 import { ja } from './ja';
 import { nb } from './nb';
+import { nl } from './nl';
 import { pl } from './pl';
 import { pt } from './pt';
+import { ro } from './ro';
 import { ru } from './ru';
+import { sv } from './sv';
 import type { Translations } from './types';
 import { uk } from './uk';
 
 export const LANGUAGES = [
   'ar',
+  'ca',
   'cs',
   'da',
   'de',
   'en',
+  'es',
   'fi',
+  'fr',
   'hu',
+  'it',
   'ja',
   'nb',
+  'nl',
   'pl',
   'pt',
+  'ro',
   'ru',
+  'sv',
   'uk',
 ] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -50,6 +64,13 @@ export const locales: Record<Language, LocaleDefinition> = {
     script: 'Arab',
     pluralizer: pluralizers.ar,
     translations: ar,
+  },
+  ca: {
+    nativeName: 'Català',
+    intlLocale: 'ca',
+    script: 'Latn',
+    pluralizer: pluralizers.ca,
+    translations: ca,
   },
   cs: {
     nativeName: 'Čeština',
@@ -79,6 +100,13 @@ export const locales: Record<Language, LocaleDefinition> = {
     pluralizer: pluralizers.en,
     translations: en,
   },
+  es: {
+    nativeName: 'Español',
+    intlLocale: 'es',
+    script: 'Latn',
+    pluralizer: pluralizers.es,
+    translations: es,
+  },
   fi: {
     nativeName: 'Suomi',
     intlLocale: 'fi',
@@ -86,12 +114,26 @@ export const locales: Record<Language, LocaleDefinition> = {
     pluralizer: pluralizers.fi,
     translations: fi,
   },
+  fr: {
+    nativeName: 'Français',
+    intlLocale: 'fr',
+    script: 'Latn',
+    pluralizer: pluralizers.fr,
+    translations: fr,
+  },
   hu: {
     nativeName: 'Magyar',
     intlLocale: 'hu',
     script: 'Latn',
     pluralizer: pluralizers.hu,
     translations: hu,
+  },
+  it: {
+    nativeName: 'Italiano',
+    intlLocale: 'it',
+    script: 'Latn',
+    pluralizer: pluralizers.it,
+    translations: it,
   },
   ja: {
     nativeName: '日本語',
@@ -107,6 +149,13 @@ export const locales: Record<Language, LocaleDefinition> = {
     pluralizer: pluralizers.nb,
     translations: nb,
   },
+  nl: {
+    nativeName: 'Nederlands',
+    intlLocale: 'nl',
+    script: 'Latn',
+    pluralizer: pluralizers.nl,
+    translations: nl,
+  },
   pl: {
     nativeName: 'Polski',
     intlLocale: 'pl',
@@ -121,12 +170,26 @@ export const locales: Record<Language, LocaleDefinition> = {
     pluralizer: pluralizers.pt_PT,
     translations: pt,
   },
+  ro: {
+    nativeName: 'Română',
+    intlLocale: 'ro',
+    script: 'Latn',
+    pluralizer: pluralizers.ro,
+    translations: ro,
+  },
   ru: {
     nativeName: 'Русский',
     intlLocale: 'ru',
     script: 'Cyrl',
     pluralizer: pluralizers.ru,
     translations: ru,
+  },
+  sv: {
+    nativeName: 'Svenska',
+    intlLocale: 'sv',
+    script: 'Latn',
+    pluralizer: pluralizers.sv,
+    translations: sv,
   },
   uk: {
     nativeName: 'Українська',
