@@ -6,13 +6,16 @@ import { ca } from './ca';
 import { cs } from './cs';
 import { da } from './da';
 import { de } from './de';
+import { el } from './el';
 import { en } from './en';
 import { es } from './es';
 import { fi } from './fi';
 import { fr } from './fr';
+import { hi } from './hi';
 import { hu } from './hu';
 import { it } from './it';
 import { ja } from './ja';
+import { ko } from './ko';
 import { nb } from './nb';
 import { nl } from './nl';
 import { pl } from './pl';
@@ -20,8 +23,10 @@ import { pt } from './pt';
 import { ro } from './ro';
 import { ru } from './ru';
 import { sv } from './sv';
+import { tr } from './tr';
 import type { Translations } from './types';
 import { uk } from './uk';
+import { zhHans } from './zh-Hans';
 
 export const LANGUAGES = [
   'ar',
@@ -29,13 +34,16 @@ export const LANGUAGES = [
   'cs',
   'da',
   'de',
+  'el',
   'en',
   'es',
   'fi',
   'fr',
+  'hi',
   'hu',
   'it',
   'ja',
+  'ko',
   'nb',
   'nl',
   'pl',
@@ -43,7 +51,9 @@ export const LANGUAGES = [
   'ro',
   'ru',
   'sv',
+  'tr',
   'uk',
+  'zh-Hans',
 ] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -93,6 +103,13 @@ export const locales: Record<Language, LocaleDefinition> = {
     pluralizer: pluralizers.de,
     translations: de,
   },
+  el: {
+    nativeName: 'Ελληνικά',
+    intlLocale: 'el',
+    script: 'Grek',
+    pluralizer: pluralizers.el,
+    translations: el,
+  },
   en: {
     nativeName: 'English',
     intlLocale: 'en',
@@ -121,6 +138,13 @@ export const locales: Record<Language, LocaleDefinition> = {
     pluralizer: pluralizers.fr,
     translations: fr,
   },
+  hi: {
+    nativeName: 'हिन्दी',
+    intlLocale: 'hi',
+    script: 'Deva',
+    pluralizer: pluralizers.hi,
+    translations: hi,
+  },
   hu: {
     nativeName: 'Magyar',
     intlLocale: 'hu',
@@ -141,6 +165,13 @@ export const locales: Record<Language, LocaleDefinition> = {
     script: 'Jpan',
     pluralizer: pluralizers.ja,
     translations: ja,
+  },
+  ko: {
+    nativeName: '한국어',
+    intlLocale: 'ko',
+    script: 'Kore',
+    pluralizer: pluralizers.ko,
+    translations: ko,
   },
   nb: {
     nativeName: 'Norsk bokmål',
@@ -191,11 +222,25 @@ export const locales: Record<Language, LocaleDefinition> = {
     pluralizer: pluralizers.sv,
     translations: sv,
   },
+  tr: {
+    nativeName: 'Türkçe',
+    intlLocale: 'tr',
+    script: 'Latn',
+    pluralizer: pluralizers.tr,
+    translations: tr,
+  },
   uk: {
     nativeName: 'Українська',
     intlLocale: 'uk',
     script: 'Cyrl',
     pluralizer: pluralizers.uk,
     translations: uk,
+  },
+  'zh-Hans': {
+    nativeName: '简体中文',
+    intlLocale: 'zh-Hans',
+    script: 'Hans',
+    pluralizer: pluralizers.zh,
+    translations: zhHans,
   },
 };

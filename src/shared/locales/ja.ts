@@ -54,7 +54,7 @@ export const ja: Translations = {
     },
     tomorrowAt: '明日%{time}',
     yesterdayAt: '昨日%{time}',
-    dayAt: '%{day} %{time}',
+    dayAt: '(%{day}) %{time}',
   },
   units: {
     celsius: '%{value}°C',
