@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { createLenientArraySchema, createPersistedStore } from './createPersistedStore';
 
-const schema = z.object({ count: z.number().catch(0), ids: createLenientArraySchema(z.string()) });
+const schema = v.object({
+  count: v.fallback(v.number(), 0),
+  ids: createLenientArraySchema(v.string()),
+});
 
 async function readStore(storedText, migrations = []) {
   await AsyncStorage.setItem('enxuto.example', storedText);

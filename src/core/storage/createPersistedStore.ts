@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod';
+import * as v from 'valibot';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -7,8 +7,8 @@ type Migration = (previousState: unknown) => unknown;
 
 type Options<State> = {
   name: string;
-  /** Every field needs a `.catch` default, so that a corrupt field leaves the others intact. */
-  schema: z.ZodType<State>;
+  /** Every field needs a `fallback`, so that a corrupt field leaves the others intact. */
+  schema: v.GenericSchema<unknown, State>;
   /** `migrations[0]` converts format version 1 to version 2, and so on. */
   migrations?: Migration[];
 };
@@ -22,7 +22,7 @@ export function createPersistedStore<State extends object>({
   schema,
   migrations = [],
 }: Options<State>) {
-  const defaultState = schema.parse({});
+  const defaultState = v.parse(schema, {});
   return create<State>()(
     persist(() => defaultState, {
       name: `enxuto.${name}`,
@@ -31,15 +31,21 @@ export function createPersistedStore<State extends object>({
       version: migrations.length + 1,
       migrate: (storedState, storedVersion) =>
         migrations.slice(storedVersion - 1).reduce((state, migrate) => migrate(state), storedState),
-      merge: (storedState) => schema.catch(defaultState).parse(storedState),
+      merge: (storedState) => v.parse(v.fallback(schema, defaultState), storedState),
     }),
   );
 }
 
 /** An array schema that drops invalid items and keeps the valid ones. */
-export function createLenientArraySchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
-  return z
-    .array(itemSchema.nullable().catch(null))
-    .transform((items) => items.filter((item): item is Item & {} => item !== null))
-    .catch([]);
+export function createLenientArraySchema<Item>(
+  itemSchema: v.GenericSchema<unknown, Item>,
+): v.GenericSchema<unknown, Item[]> {
+  return v.fallback(
+    v.pipe(
+      v.array(v.unknown()),
+      v.filterItems((item) => v.is(itemSchema, item)),
+      v.array(itemSchema),
+    ),
+    [],
+  );
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { constraints } from '@/core/api/generated/constraints';
 import { areaValues, spotStatusValues } from '@/core/api/generated/schema';
@@ -14,21 +14,23 @@ import { createLineSchema, createTextSchema } from '@/shared/forms/textSchemas';
 import { countCodePoints } from '@/shared/text';
 
 export function createSpotSchema(t: Translator) {
-  return createBasicSpotSchema(t)
-    .extend({
+  return v.pipe(
+    v.object({
+      ...createBasicSpotSchema(t).entries,
       // The input is empty until an area is picked.
-      area: z.string().pipe(z.enum(areaValues, t('forms.choiceRequired'))),
+      area: v.pipe(v.string(), v.picklist(areaValues, t('forms.choiceRequired'))),
       nameShort: createLineSchema(constraints.SpotFields.nameShort, t),
       access: createTextSchema(constraints.SpotFields.access, t),
-      status: z.enum(spotStatusValues),
-    })
-    .transform(({ position, status, ...fields }) => ({
+      status: v.picklist(spotStatusValues),
+    }),
+    v.transform(({ position, status, ...fields }) => ({
       fields: { ...fields, ...position },
       status,
-    }));
+    })),
+  );
 }
 
-export type SpotFormValues = z.input<ReturnType<typeof createSpotSchema>>;
+export type SpotFormValues = v.InferInput<ReturnType<typeof createSpotSchema>>;
 
 export const NEW_SPOT_VALUES: SpotFormValues = {
   ...createBasicSpotValues(LISBON_CENTRE),

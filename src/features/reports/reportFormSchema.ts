@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { constraints } from '@/core/api/generated/constraints';
 import { groundStateValues, reportTagValues } from '@/core/api/generated/schema';
@@ -6,11 +6,11 @@ import type { Translator } from '@/core/i18n/translator';
 import { createTextSchema } from '@/shared/forms/textSchemas';
 
 export function createReportFormSchema(t: Translator) {
-  return z.object({
-    state: z.enum(groundStateValues, t('reports.stateRequired')),
-    tags: z.array(z.enum(reportTagValues)),
+  return v.object({
+    state: v.picklist(groundStateValues, t('reports.stateRequired')),
+    tags: v.array(v.picklist(reportTagValues)),
     note: createTextSchema(constraints.ReportForm.note, t),
   });
 }
 
-export type ReportFormValues = z.infer<ReturnType<typeof createReportFormSchema>>;
+export type ReportFormValues = v.InferOutput<ReturnType<typeof createReportFormSchema>>;

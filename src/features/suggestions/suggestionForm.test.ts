@@ -1,9 +1,11 @@
+import * as v from 'valibot';
+
 import { createTestLocalizer } from '@test/factories';
 
 import { createSuggestionSchema } from './suggestionForm';
 
 function parseValues(overrides) {
-  return createSuggestionSchema(createTestLocalizer().t).safeParse({
+  return v.safeParse(createSuggestionSchema(createTestLocalizer().t), {
     position: '38.7, -9.1',
     name: 'Ledges',
     surface: 'concrete',
@@ -28,15 +30,15 @@ test.each([
   ['position', 'Type two numbers, like 38.72230, -9.13930', 'Belém'],
   ['position', 'That’s outside the Lisbon area that our weather data covers.', '41.15, -8.61'],
 ])('refuses a %s with "%s"', (fieldName, expectedMessage, value) => {
-  expect(parseValues({ [fieldName]: value }).error.issues).toMatchObject([
-    { path: [fieldName], message: expectedMessage },
+  expect(parseValues({ [fieldName]: value }).issues).toMatchObject([
+    { path: [{ key: fieldName }], message: expectedMessage },
   ]);
 });
 
 test('collapses the whitespace in a name', () => {
-  expect(parseValues({ name: ' Cais \n do  Sodré ' }).data.name).toBe('Cais do Sodré');
+  expect(parseValues({ name: ' Cais \n do  Sodré ' }).output.name).toBe('Cais do Sodré');
 });
 
 test('converts a blank note to null', () => {
-  expect(parseValues({ note: ' \n' }).data.note).toBeNull();
+  expect(parseValues({ note: ' \n' }).output.note).toBeNull();
 });

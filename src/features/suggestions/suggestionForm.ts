@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { ApiError } from '@/core/api/ApiError';
 import { constraints } from '@/core/api/generated/constraints';
@@ -14,28 +14,37 @@ export function createBasicSpotSchema(t: Translator) {
   const formatMessage = t('suggestions.positionInvalid', {
     example: formatPosition(LISBON_CENTRE),
   });
-  return z.object({
-    position: z
-      .string()
-      .transform(parsePosition)
-      .pipe(z.object({ lat: z.number(), lon: z.number() }, formatMessage))
-      .refine(isInRegion, t('suggestions.outsideRegion')),
+  return v.object({
+    position: v.pipe(
+      v.string(),
+      v.transform(parsePosition),
+      v.object({ lat: v.number(), lon: v.number() }, formatMessage),
+      v.check(isInRegion, t('suggestions.outsideRegion')),
+    ),
     name: createLineSchema(constraints.SpotFields.name, t),
-    surface: z.enum(surfaceValues),
-    covered: z.enum(coverValues),
+    surface: v.picklist(surfaceValues),
+    covered: v.picklist(coverValues),
   });
 }
 
-export type BasicSpotValues = z.input<ReturnType<typeof createBasicSpotSchema>>;
+export type BasicSpotValues = v.InferInput<ReturnType<typeof createBasicSpotSchema>>;
 
 export function createBasicSpotValues(position: Coordinate): BasicSpotValues {
   return { position: formatPosition(position), name: '', surface: 'concrete', covered: 'no' };
 }
 
 export function createSuggestionSchema(t: Translator) {
-  return createBasicSpotSchema(t)
-    .extend({ note: createTextSchema(constraints.SuggestionRequest.note, t) })
-    .transform(({ position, note, ...fields }) => ({ ...fields, ...position, note: note || null }));
+  return v.pipe(
+    v.object({
+      ...createBasicSpotSchema(t).entries,
+      note: createTextSchema(constraints.SuggestionRequest.note, t),
+    }),
+    v.transform(({ position, note, ...fields }) => ({
+      ...fields,
+      ...position,
+      note: note || null,
+    })),
+  );
 }
 
 /** The names of the fields of `formValues` that the server refused with `error`. */

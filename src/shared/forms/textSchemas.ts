@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import type { Translator } from '@/core/i18n/translator';
 import { countCodePoints } from '@/shared/text';
@@ -9,22 +9,24 @@ type LengthLimits = { minLength?: number; maxLength: number };
 export function createTextSchema(
   { minLength = 0, maxLength }: LengthLimits,
   t: Translator,
-): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .normalize('NFC')
-    .refine(
+): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.normalize('NFC'),
+    v.check(
       (text) => countCodePoints(text) >= minLength,
       minLength > 1 ? t('forms.tooShort', { count: minLength }) : t('forms.required'),
-    )
-    .refine((text) => countCodePoints(text) <= maxLength, t('forms.tooLong', { count: maxLength }));
+    ),
+    v.check((text) => countCodePoints(text) <= maxLength, t('forms.tooLong', { count: maxLength })),
+  );
 }
 
 /** Like `createTextSchema`, and collapses each run of whitespace to one space. */
-export function createLineSchema(limits: LengthLimits, t: Translator): z.ZodType<string, string> {
-  return z
-    .string()
-    .overwrite((text) => text.replace(/\s+/g, ' '))
-    .pipe(createTextSchema(limits, t));
+export function createLineSchema(limits: LengthLimits, t: Translator): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.transform((text) => text.replace(/\s+/g, ' ')),
+    createTextSchema(limits, t),
+  );
 }

@@ -1,5 +1,5 @@
 import { ExtensionStorage } from '@bacons/apple-targets';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { createLenientArraySchema } from '@/core/storage/createPersistedStore';
 
@@ -12,10 +12,10 @@ const SETTINGS_KEY = 'settings';
 const INSTALLED_WIDGETS_KEY = 'installedWidgets';
 
 const installedWidgetsSchema = createLenientArraySchema(
-  z.object({
-    kind: z.enum(WIDGET_KINDS),
-    style: z.enum(WIDGET_STYLES),
-    spotId: z.string().nullable().default(null),
+  v.object({
+    kind: v.picklist(WIDGET_KINDS),
+    style: v.picklist(WIDGET_STYLES),
+    spotId: v.nullish(v.string(), null),
   }),
 );
 
@@ -35,8 +35,8 @@ export function createIosWidgetHost(): WidgetHost {
       ExtensionStorage.reloadWidget();
     },
     listWidgets: async () =>
-      installedWidgetsSchema
-        .parse(JSON.parse(storage.get(INSTALLED_WIDGETS_KEY) ?? '[]'))
+      v
+        .parse(installedWidgetsSchema, JSON.parse(storage.get(INSTALLED_WIDGETS_KEY) ?? '[]'))
         .map((widget, index) => ({ ...widget, id: String(index) })),
     requestPin: async () => false,
   };

@@ -1,16 +1,16 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { createLenientArraySchema, createPersistedStore } from '../createPersistedStore';
 
-const alertSchema = z.object({
-  spotId: z.string(),
+const alertSchema = v.object({
+  spotId: v.string(),
   /** The time of the scheduled notification; null while the forecast has no suitable window. */
-  notifyAt: z.number().nullable(),
+  notifyAt: v.nullable(v.number()),
 });
 
-export type DryAlert = z.infer<typeof alertSchema>;
+export type DryAlert = v.InferOutput<typeof alertSchema>;
 
 export const useAlertsStore = createPersistedStore({
   name: 'alerts',
-  schema: z.object({ alerts: createLenientArraySchema(alertSchema) }),
+  schema: v.object({ alerts: createLenientArraySchema(alertSchema) }),
 });

@@ -1,11 +1,11 @@
 import * as Crypto from 'expo-crypto';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { createPersistedStore } from '../createPersistedStore';
 
 export const useDeviceStore = createPersistedStore({
   name: 'device',
-  schema: z.object({ deviceHash: z.uuid().nullable().catch(null) }),
+  schema: v.object({ deviceHash: v.fallback(v.nullable(v.pipe(v.string(), v.uuid())), null) }),
 });
 
 /** Returns the random id by which the server rate limits writes, and creates it on first use. */

@@ -1,8 +1,8 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { createLenientArraySchema, createPersistedStore } from '../createPersistedStore';
 
 export const useFavouritesStore = createPersistedStore({
   name: 'favourites',
-  schema: z.object({ spotIds: createLenientArraySchema(z.string()) }),
+  schema: v.object({ spotIds: createLenientArraySchema(v.string()) }),
 });

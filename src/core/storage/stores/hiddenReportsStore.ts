@@ -1,9 +1,9 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { createLenientArraySchema, createPersistedStore } from '../createPersistedStore';
 
 /** The reports that were flagged on this phone. */
 export const useHiddenReportsStore = createPersistedStore({
   name: 'hiddenReports',
-  schema: z.object({ reportIds: createLenientArraySchema(z.string()) }),
+  schema: v.object({ reportIds: createLenientArraySchema(v.string()) }),
 });

@@ -1,12 +1,12 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { createPersistedStore } from '../createPersistedStore';
 
 export const useLocationStore = createPersistedStore({
   name: 'location',
-  schema: z.object({
+  schema: v.object({
     /** `unset` until the user has been asked for location. */
-    preference: z.enum(['unset', 'on', 'off']).catch('unset'),
-    lastPosition: z.object({ lat: z.number(), lon: z.number() }).nullable().catch(null),
+    preference: v.fallback(v.picklist(['unset', 'on', 'off']), 'unset'),
+    lastPosition: v.fallback(v.nullable(v.object({ lat: v.number(), lon: v.number() })), null),
   }),
 });

@@ -1,10 +1,10 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { groundStateValues, languageValues, reportTagValues } from '@/core/api/generated/schema';
 
 import { createLenientArraySchema, createPersistedStore } from '../createPersistedStore';
 
-const sendFailureSchema = z.enum([
+const sendFailureSchema = v.picklist([
   'unreachable',
   'photoRejected',
   'tooSoon',
@@ -14,34 +14,32 @@ const sendFailureSchema = z.enum([
   'refused',
 ]);
 
-const queuedReportSchema = z.object({
-  id: z.string(),
-  spotId: z.string(),
-  spotName: z.string().catch(''),
-  state: z.enum(groundStateValues),
-  tags: createLenientArraySchema(z.enum(reportTagValues)),
-  note: z.string().catch(''),
-  noteLang: z.enum(languageValues).catch('en'),
+const queuedReportSchema = v.object({
+  id: v.string(),
+  spotId: v.string(),
+  spotName: v.fallback(v.string(), ''),
+  state: v.picklist(groundStateValues),
+  tags: createLenientArraySchema(v.picklist(reportTagValues)),
+  note: v.fallback(v.string(), ''),
+  noteLang: v.fallback(v.picklist(languageValues), 'en'),
   /** Relative paths in PhotoStorage. */
-  photoPaths: createLenientArraySchema(z.string()),
+  photoPaths: createLenientArraySchema(v.string()),
   /** Epoch milliseconds on the phone's clock. */
-  observedAt: z.number(),
-  failedAttemptCount: z.number().catch(0),
+  observedAt: v.number(),
+  failedAttemptCount: v.fallback(v.number(), 0),
   /** Null while the report is waiting or being sent. */
-  failure: sendFailureSchema.nullable().catch(null),
+  failure: v.fallback(v.nullable(sendFailureSchema), null),
 });
 
-export type SendFailure = z.infer<typeof sendFailureSchema>;
-export type QueuedReport = z.infer<typeof queuedReportSchema>;
+export type SendFailure = v.InferOutput<typeof sendFailureSchema>;
+export type QueuedReport = v.InferOutput<typeof queuedReportSchema>;
 
 export const useReportQueueStore = createPersistedStore({
   name: 'reportQueue',
-  schema: z.object({
+  schema: v.object({
     /** Oldest first. */
     queuedReports: createLenientArraySchema(queuedReportSchema),
     /** The sent reports that the 10-minute limit needs. */
-    sentReports: createLenientArraySchema(
-      queuedReportSchema.pick({ spotId: true, observedAt: true }),
-    ),
+    sentReports: createLenientArraySchema(v.pick(queuedReportSchema, ['spotId', 'observedAt'])),
   }),
 });

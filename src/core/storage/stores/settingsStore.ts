@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { UNIT_SYSTEMS } from '@/core/i18n/unitFormatters';
 import { LANGUAGES } from '@/shared/locales';
@@ -7,8 +7,8 @@ import { createPersistedStore } from '../createPersistedStore';
 
 export const useSettingsStore = createPersistedStore({
   name: 'settings',
-  schema: z.object({
-    language: z.enum(['system', ...LANGUAGES]).catch('system'),
-    unitSystem: z.enum(UNIT_SYSTEMS).catch('metric'),
+  schema: v.object({
+    language: v.fallback(v.picklist(['system', ...LANGUAGES]), 'system'),
+    unitSystem: v.fallback(v.picklist(UNIT_SYSTEMS), 'metric'),
   }),
 });

@@ -1,14 +1,17 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { createPersistedStore } from '../createPersistedStore';
 
 export const useWidgetStore = createPersistedStore({
   name: 'widgets',
-  schema: z.object({
+  schema: v.object({
     /** The spot that a newly added widget shows. */
-    pinnedSpotId: z.string().nullable().catch(null),
+    pinnedSpotId: v.fallback(v.nullable(v.string()), null),
     /** Android only: WidgetKit stores each iOS widget's spot itself. Null until one is chosen. */
-    spotIdsByWidgetId: z.record(z.string(), z.string().nullable().catch(null)).catch({}),
+    spotIdsByWidgetId: v.fallback(
+      v.record(v.string(), v.fallback(v.nullable(v.string()), null)),
+      {},
+    ),
   }),
 });
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import Check from 'lucide-react-native/icons/check';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -31,7 +31,7 @@ type Props = {
 /** Creates a spot, or edits, hides and restores `editedSpot`. It closes once `mutation` succeeds. */
 export function SpotForm({ title, defaultValues, mutation, editedSpot, suggestionNote }: Props) {
   const { t } = useLocalizer();
-  const form = useForm({ resolver: zodResolver(createSpotSchema(t)), defaultValues });
+  const form = useForm({ resolver: valibotResolver(createSpotSchema(t)), defaultValues });
 
   // An effect runs after the render that lifts the UnsavedChangesGuard; onSuccess runs before it.
   useEffect(() => {

@@ -1,11 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { FormProvider, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { useAdapters } from '@/core/adapters/useAdapters';
 import { ApiError, hasErrorCode } from '@/core/api/ApiError';
@@ -28,7 +28,9 @@ export function UnlockScreen({ isSecretRevoked }: Props) {
   const { t } = useLocalizer();
   const { secretStorage } = useAdapters();
   const form = useForm({
-    resolver: zodResolver(z.object({ secret: z.string().trim().min(1, t('forms.required')) })),
+    resolver: valibotResolver(
+      v.object({ secret: v.pipe(v.string(), v.trim(), v.nonEmpty(t('forms.required'))) }),
+    ),
     defaultValues: { secret: '' },
   });
   const mutation = useMutation({

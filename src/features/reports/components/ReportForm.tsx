@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -30,7 +30,7 @@ type Props = { spot: Spot };
 export function ReportForm({ spot }: Props) {
   const { t, language } = useLocalizer();
   const form = useForm<ReportFormValues>({
-    resolver: zodResolver(createReportFormSchema(t)),
+    resolver: valibotResolver(createReportFormSchema(t)),
     defaultValues: { state: undefined, tags: [], note: '' },
     mode: 'onChange',
   });

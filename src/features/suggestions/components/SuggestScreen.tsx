@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Send from 'lucide-react-native/icons/send';
@@ -27,7 +27,7 @@ export function SuggestScreen() {
   const initialPosition = parsePosition(`${lat} ${lon}`) ?? LISBON_CENTRE;
   const mutation = useSendSuggestion();
   const form = useForm({
-    resolver: zodResolver(createSuggestionSchema(t)),
+    resolver: valibotResolver(createSuggestionSchema(t)),
     defaultValues: { ...createBasicSpotValues(initialPosition), note: '' },
   });
 
