@@ -451,7 +451,7 @@ export const da: Translations = {
       },
     },
     labels: {
-      hourTomorrow: '%{time} i morgen',
+      hourTomorrow: '%{time} i mrg.',
       dryBy: 'Tørt kl.',
       dryUntil: 'Tørt indtil',
       noForecast: 'Ingen prognose',

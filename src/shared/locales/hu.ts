@@ -167,7 +167,7 @@ export const hu: Translations = {
     useLocation: 'Helyzetem használata',
     reason: 'Megmutatja, milyen messze vannak a spotok. A helyzeted a telefonodon marad.',
     denied: 'Az Enxuto nem fér hozzá a helyzetedhez. Engedélyezd a telefon beállításaiban.',
-    unavailable: 'Nem találunk. Ellenőrizd, hogy be van-e kapcsolva a helymeghatározás.',
+    unavailable: 'Nem találtunk meg. Ellenőrizd, hogy be van-e kapcsolva a helymeghatározás.',
   },
   settings: {
     general: 'Általános',

@@ -451,7 +451,7 @@ export const nb: Translations = {
       },
     },
     labels: {
-      hourTomorrow: '%{time} i morgen',
+      hourTomorrow: '%{time} i mrg.',
       dryBy: 'Tørt innen',
       dryUntil: 'Tørt frem til',
       noForecast: 'Ingen prognose',

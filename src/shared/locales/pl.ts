@@ -476,7 +476,7 @@ export const pl: Translations = {
       noForecast: 'Brak prognozy',
       rainThisHour: 'Deszcz w tej godz.',
       rainToday: 'Deszcz o %{time}',
-      rainLater: 'Deszcz ~%{time}',
+      rainLater: 'Opady ~%{time}',
       rainPossible: 'Możliwy deszcz',
       noRain: 'Bez deszczu',
       rainTotal: '%{amount} w 12 godz.',

@@ -467,7 +467,7 @@ export const ru: Translations = {
       },
     },
     labels: {
-      hourTomorrow: '%{time} завтра',
+      hourTomorrow: '%{time} завт.',
       dryBy: 'Высохнет к',
       dryUntil: 'Сухо до',
       noForecast: 'Нет прогноза',

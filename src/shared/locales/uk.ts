@@ -221,7 +221,7 @@ export const uk: Translations = {
   map: {
     dryCount: 'Сухих: %{dryCount} із %{spotCount}',
     reported: 'За звітом',
-    suggestSpot: 'Підказати спот',
+    suggestSpot: 'Запропонувати спот',
     overlappingSpots: 'Споти тут',
     forecastTime: 'Час прогнозу',
     driestNow: 'Найсухіше зараз',
