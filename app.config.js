@@ -41,7 +41,17 @@ module.exports = {
   },
   plugins: [
     './plugins/withRequiredSettings',
-    './plugins/withoutPushEntitlement',
+    './plugins/withoutUnusedPermissions',
+    './plugins/withLanguages',
+    [
+      'expo-build-properties',
+      {
+        // The face detector's minimum: Android 8.
+        android: { minSdkVersion: 26 },
+        // An app that Xcode 27 builds without the scene life cycle crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['expo-notifications', { icon: './assets/icons/notification.png', color: '#F5C518' }],
     'expo-background-task',
     'expo-router',
@@ -52,23 +62,14 @@ module.exports = {
       'expo-splash-screen',
       { backgroundColor: BACKGROUND_COLOR, image: './assets/icons/splash.png', imageWidth: 160 },
     ],
-    [
-      'expo-image-picker',
-      {
-        cameraPermission:
-          'Enxuto uses the camera for photos of the ground. Faces are blurred on your phone.',
-        photosPermission:
-          'Enxuto adds the photos you pick to your report. Faces are blurred on your phone.',
-        microphonePermission: false,
-      },
-    ],
+    ['expo-image-picker', { microphonePermission: false }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Enxuto uses your location to find the nearest dry spot. It never leaves your phone.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        // Never shown. The App Store rejects a build without it, as the library links Core Motion.
+        motionUsagePermission: 'Enxuto does not use motion or fitness data.',
       },
     ],
     [

@@ -1,61 +1,20 @@
-// Generates both native projects in a temporary copy of the app, and checks what the plugins wrote.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
 import { after, before, test } from 'node:test';
-
-import { XML } from 'expo/config-plugins';
 
 import { LANGUAGES } from '@/shared/locales';
 
-const SOURCE_PATHS = [
-  'app.config.js',
-  'assets',
-  'package.json',
-  'plugins',
-  'src',
-  'targets',
-  'tsconfig.json',
-];
-const PLACEHOLDER_SETTINGS = {
-  APPLE_TEAM_ID: 'ABCDE12345',
-  EXPO_PUBLIC_API_URL: 'https://api.example.com',
-  GOOGLE_MAPS_ANDROID_API_KEY: 'placeholder',
-  GOOGLE_MAPS_IOS_API_KEY: 'placeholder',
-};
-const ANDROID_MAIN = 'android/app/src/main';
+import {
+  ANDROID_MAIN,
+  deleteProject,
+  prebuildProject,
+  readAndroidXml,
+  readFile,
+  resolvePath,
+} from './prebuiltProject';
 
-const projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'enxuto-prebuild-'));
-
-before(() => {
-  for (const sourcePath of SOURCE_PATHS) {
-    fs.cpSync(sourcePath, resolvePath(sourcePath), { recursive: true });
-  }
-  fs.symlinkSync(path.resolve('node_modules'), resolvePath('node_modules'), 'junction');
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
-    cwd: projectDirectory,
-    env: {
-      ...process.env,
-      ...PLACEHOLDER_SETTINGS,
-      CI: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-    },
-    encoding: 'utf8',
-  });
-});
-
-after(() => fs.rmSync(projectDirectory, { recursive: true }));
-
-function resolvePath(relativePath) {
-  return path.join(projectDirectory, relativePath);
-}
-
-function readFile(relativePath) {
-  return fs.readFileSync(resolvePath(relativePath), 'utf8');
-}
+before(prebuildProject);
+after(deleteProject);
 
 function readSwiftSources() {
   const fileNames = fs.readdirSync(resolvePath('targets/widgets'));
@@ -63,10 +22,6 @@ function readSwiftSources() {
     .filter((fileName) => fileName.endsWith('.swift'))
     .map((fileName) => readFile(`targets/widgets/${fileName}`))
     .join('\n');
-}
-
-function readAndroidXml(relativePath) {
-  return XML.readXMLAsync({ path: resolvePath(`${ANDROID_MAIN}/${relativePath}`) });
 }
 
 /** Returns the attributes of each widget's receiver, merged with those of its provider file. */
@@ -99,10 +54,6 @@ test('the app and the extension are entitled to the App Group that their code us
   ]) {
     assert.match(readFile(filePath), /\bgroup\.app\.enxuto["'<]/, filePath);
   }
-});
-
-test('the iOS app has no push entitlement', () => {
-  assert.doesNotMatch(readFile('ios/Enxuto/Enxuto.entitlements'), /aps-environment/);
 });
 
 test('the extension has each of its strings in every language', () => {
