@@ -16,6 +16,7 @@ from sqlalchemy import make_url
 from dev import translation_stand_in
 from dev.background_server import LOOPBACK_HOST, serve_in_background
 from dev.database import (
+    LAUNCH_SPOTS_PATH,
     SERVER_DIRECTORY,
     create_database_if_missing,
     drop_database,
@@ -31,7 +32,6 @@ from enxuto.spots.csv_import import import_spots
 from enxuto.worker import JobLock, create_scheduler, hold_job_lock, run_refresh_job
 
 ADMIN_SECRET_PATH = SERVER_DIRECTORY.parent / "dev" / "admin-secret.json"
-LAUNCH_SPOTS_PATH = SERVER_DIRECTORY / "data" / "spots.csv"
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 # The demo front leaves the region within hours, after which every spot would be dry.
 SCENARIO_RESTART_MINUTES = 30

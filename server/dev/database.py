@@ -13,6 +13,7 @@ from sqlalchemy.exc import ProgrammingError
 from enxuto.database import create_database_engine
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+LAUNCH_SPOTS_PATH = SERVER_DIRECTORY / "data" / "spots.csv"
 
 # The local server's socket, as the operating system user. PGHOST, PGUSER and PGPASSWORD apply.
 DEFAULT_DATABASE_URL = "postgresql:///enxuto_dev"

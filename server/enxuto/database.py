@@ -6,7 +6,7 @@ from pathlib import Path
 
 from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
-from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, func, make_url, select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase, Session, registry, sessionmaker
 
@@ -80,3 +80,8 @@ def connect_to_database(database_url: str) -> SessionFactory:
             "run `alembic upgrade head`."
         )
     return create_session_factory(engine)
+
+
+def acquire_advisory_lock(session: Session, key: str) -> None:
+    """Wait for the lock named `key`, and hold it until the session's transaction ends."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))

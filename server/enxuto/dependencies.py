@@ -10,7 +10,7 @@ from enxuto.database import SessionFactory
 from enxuto.settings import Settings
 
 
-async def get_settings(request: Request) -> Settings:
+def get_settings(request: Request) -> Settings:
     settings: Settings = request.app.state.settings
     return settings
 
@@ -20,7 +20,6 @@ async def get_session_factory(request: Request) -> SessionFactory:
     return session_factory
 
 
-SettingsDependency = Annotated[Settings, Depends(get_settings)]
 SessionFactoryDependency = Annotated[SessionFactory, Depends(get_session_factory)]
 
 

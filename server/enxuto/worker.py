@@ -4,38 +4,35 @@ import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
-from enum import IntEnum
+from enum import StrEnum
 
 from apscheduler.schedulers.background import BackgroundScheduler
-from sqlalchemy import func, select
 
 from enxuto.calibration.service import calibrate_spots
-from enxuto.database import SessionFactory
+from enxuto.database import SessionFactory, acquire_advisory_lock
 from enxuto.estimates.service import refresh_estimates
 from enxuto.geography import LISBON_TIME_ZONE
-from enxuto.reports.cleanup import delete_expired_report_data
+from enxuto.retention import delete_expired_data
 from enxuto.settings import Settings
-from enxuto.suggestions.cleanup import erase_suggestion_device_hashes
 from enxuto.translations.jobs import retry_translations
 from enxuto.weather.ingestion import ingest_weather
-from enxuto.weather.retention import delete_expired_weather
 
 logger = logging.getLogger(__name__)
 
 
-class JobLock(IntEnum):
+class JobLock(StrEnum):
     """Keys of PostgreSQL advisory locks."""
 
-    REFRESH = 1
-    CLEANUP = 2
-    CALIBRATION = 3
+    REFRESH = "job:refresh"
+    CLEANUP = "job:cleanup"
+    CALIBRATION = "job:calibration"
 
 
 @contextmanager
 def hold_job_lock(session_factory: SessionFactory, lock: JobLock) -> Iterator[None]:
     """Wait until no other process runs the job. PostgreSQL releases the lock of a killed one."""
     with session_factory() as session:
-        session.execute(select(func.pg_advisory_xact_lock(lock.value)))
+        acquire_advisory_lock(session, lock.value)
         yield
 
 
@@ -50,11 +47,7 @@ def run_refresh_job(session_factory: SessionFactory, settings: Settings) -> None
 
 def run_cleanup_job(session_factory: SessionFactory) -> None:
     with hold_job_lock(session_factory, JobLock.CLEANUP), session_factory() as session:
-        now = datetime.now(UTC)
-        delete_expired_report_data(session, now)
-        erase_suggestion_device_hashes(session, now)
-        delete_expired_weather(session, now)
-        session.commit()
+        delete_expired_data(session, datetime.now(UTC))
         logger.info("Deleted expired data")
 
 

@@ -32,7 +32,7 @@ def is_admin_secret(token: str, admin_secret: SecretStr) -> bool:
 
 async def authenticate_request(request: Request) -> None:
     credentials = await bearer_scheme(request)
-    settings = await get_settings(request)
+    settings = get_settings(request)
     if credentials is not None:
         failure_limiter: RateLimiter = request.app.state.admin_failure_limiter
         address_key = get_address_key(request.scope)

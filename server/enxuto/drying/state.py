@@ -40,12 +40,12 @@ class SurfaceState:
         indices_by_depth = np.searchsorted(UPPER_DEPTHS_MM, self.water_depth_mm)
         return np.where(self.is_under_heavy_rain, SOAKED_INDEX, indices_by_depth)
 
-    def reset_to_reports(self, state_indices: IndexArray, is_reported: BoolArray) -> Self:
-        """Return a copy that has `state_indices` where `is_reported` is true.
+    def reset_to_reports(self, state_indices: IndexArray) -> Self:
+        """Return a copy that has `state_indices`.
 
         A spot that is already in its reported state keeps its modelled depth.
         """
-        is_reset = is_reported & (state_indices != self.compute_state_indices())
+        is_reset = state_indices != self.compute_state_indices()
         return replace(
             self,
             water_depth_mm=np.where(is_reset, RESET_DEPTHS_MM[state_indices], self.water_depth_mm),

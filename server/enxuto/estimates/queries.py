@@ -1,7 +1,7 @@
 """Reads the stored estimates of active spots, as they apply at a given time."""
 
 from collections.abc import Collection
-from datetime import UTC, datetime
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, case, func, select
@@ -37,12 +37,6 @@ def load_estimates_json(session: Session, now: datetime, spot_ids: Collection[UU
     if spot_ids:
         query = query.where(Spot.id.in_(spot_ids))
     return f"[{','.join(session.scalars(query, {'now': now}))}]".encode()
-
-
-def find_estimate(session: Session, spot_id: UUID) -> EstimateResponse | None:
-    """Return the estimate that applies now, or None if the spot is inactive or has none yet."""
-    estimate_json = session.scalar(JSON_QUERY.where(Spot.id == spot_id), {"now": datetime.now(UTC)})
-    return EstimateResponse.model_validate_json(estimate_json) if estimate_json else None
 
 
 def find_spot_estimates(session: Session, spot_id: UUID) -> SpotEstimates | None:

@@ -65,7 +65,7 @@ def _replay_reports(
 
     dry_state = SurfaceState.create_dry(len(reports))
     modelled_state = replay_history(history, spot_indices, parameters, dry_state, 0.0, offsets)
-    reset_state = modelled_state.reset_to_reports(state_indices, np.full(len(reports), True))
+    reset_state = modelled_state.reset_to_reports(state_indices)
 
     # Every slot since the report is checked, so it stays superseded after the ground dries again.
     # From here on, arrays have shape (checkpoints, reports).

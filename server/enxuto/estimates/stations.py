@@ -6,6 +6,7 @@ import numpy as np
 
 from enxuto.drying.inputs import FloatArray
 from enxuto.geography import Position, compute_distances_km
+from enxuto.median import compute_valid_median
 
 
 class StationSelector:
@@ -24,12 +25,7 @@ class StationSelector:
 
     def compute_median(self, readings: FloatArray, station_count: int) -> FloatArray:
         """Return the median of the `station_count` nearest stations that have a reading."""
-        nearest = self._collect_nearest(readings, station_count, np.inf)
-        # np.nanmedian would need several times the array's memory. Sorting moves NaN to the end.
-        nearest.sort(axis=0)
-        valid_counts = (~np.isnan(nearest)).sum(axis=0)
-        middle_indices = np.array([(valid_counts - 1) // 2, valid_counts // 2])
-        return np.asarray(np.take_along_axis(nearest, middle_indices, axis=0).mean(axis=0))
+        return compute_valid_median(self._collect_nearest(readings, station_count, np.inf), axis=0)
 
     def compute_maximum(self, readings: FloatArray, radius_km: float) -> FloatArray:
         """Return the highest reading within `radius_km`."""

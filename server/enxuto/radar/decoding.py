@@ -7,6 +7,7 @@ from numpy.lib.stride_tricks import sliding_window_view
 from numpy.typing import NDArray
 from PIL import Image
 
+from enxuto.median import compute_valid_median
 from enxuto.providers.http import ProviderError
 from enxuto.radar.palette import convert_to_rates
 from enxuto.radar.projection import FRAME_HEIGHT, FRAME_WIDTH, PixelWindow
@@ -37,14 +38,4 @@ def extract_rates(frame: Image.Image, window: PixelWindow) -> NDArray[np.float32
     box = (window.left - margin, window.top - margin, window.right + margin, window.bottom + margin)
     rates_mm_h = convert_to_rates(np.asarray(frame.crop(box).convert("RGBA")))
     neighbourhoods = sliding_window_view(rates_mm_h, (MEDIAN_SIZE, MEDIAN_SIZE))
-    return compute_valid_median(neighbourhoods.reshape(-1, MEDIAN_SIZE**2)).reshape(window.shape)
-
-
-def compute_valid_median(rows: NDArray[np.float32]) -> NDArray[np.float32]:
-    """Equal `np.nanmedian(rows, axis=1)`, which is far slower and warns about all-NaN rows."""
-    sorted_rows = np.sort(rows)  # NaN sorts last.
-    valid_counts = np.count_nonzero(~np.isnan(sorted_rows), axis=1)
-    row_indices = np.arange(len(rows))
-    lower = sorted_rows[row_indices, (valid_counts - 1) // 2]
-    upper = sorted_rows[row_indices, valid_counts // 2]
-    return np.asarray((lower + upper) / 2)
+    return compute_valid_median(neighbourhoods.reshape(*window.shape, -1), axis=-1)

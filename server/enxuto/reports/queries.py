@@ -1,6 +1,6 @@
 """Reads reports with their photos and translation, in two queries for any number of rows."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, and_, select, tuple_
@@ -10,12 +10,12 @@ from enxuto.photos.schemas import PhotoResponse
 from enxuto.reports.models import Report, ReportTag
 from enxuto.reports.schemas import ReportPage, ReportResponse
 from enxuto.translations.models import Language, Translation
+from enxuto.weather.series import UNIX_EPOCH
 
 PAGE_SIZE = 20
 
 # The last report's observation time in Unix microseconds, then its id. Empty for the first page.
 CURSOR_PATTERN = r"^([0-9]{1,17}_[0-9a-f]{32})?$"
-UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
 
 
 def encode_cursor(report: ReportResponse) -> str:

@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from enxuto.database import acquire_advisory_lock
 from enxuto.errors import PhotoRejectedError, ReportTooOldError, ReportTooSoonError
 from enxuto.estimates.service import recompute_estimates
 from enxuto.photos.models import PHOTO_LIFETIME, Photo, PhotoFile
@@ -89,7 +90,7 @@ def store_report(
     photo_files = build_photo_files(form.photos)
 
     # The lock serialises a device's requests across processes until the transaction ends.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(device_hash, 0))))
+    acquire_advisory_lock(session, f"report-device:{device_hash}")
     report = insert_report(session, form, device_hash, observed_at)
     if report is None:
         return False

@@ -2,9 +2,10 @@
 
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from enxuto.database import acquire_advisory_lock
 from enxuto.errors import RateLimitedError
 from enxuto.guards.rate_limit import RateLimiter
 from enxuto.suggestions.models import Suggestion, SuggestionStatus
@@ -33,8 +34,8 @@ def submit_suggestion(
     A retry is exempt from the limits. It may carry corrections, so it updates a pending suggestion.
     """
     # Concurrent requests with the same device hash or id wait here until the first commits.
-    for lock_key in (f"suggestion-device:{device_hash}", f"suggestion:{request.id}"):
-        session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_key, 0))))
+    acquire_advisory_lock(session, f"suggestion-device:{device_hash}")
+    acquire_advisory_lock(session, f"suggestion:{request.id}")
 
     suggestion = session.get(Suggestion, request.id, with_for_update=True)
     is_new = suggestion is None

@@ -10,7 +10,7 @@ from numpy.typing import NDArray
 from enxuto.geography import Position
 
 HOUR = timedelta(hours=1)
-EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 
 ENSEMBLE_POINTS = (
     Position(38.71, -9.42),
@@ -63,7 +63,7 @@ class Ensemble:
 
 
 def floor_time(time: datetime, interval: timedelta) -> datetime:
-    return EPOCH + (time - EPOCH) // interval * interval
+    return UNIX_EPOCH + (time - UNIX_EPOCH) // interval * interval
 
 
 def list_interval_ends(start: datetime, end: datetime, interval: timedelta) -> list[datetime]:

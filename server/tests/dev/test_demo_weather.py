@@ -6,8 +6,9 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from pydantic import HttpUrl
 
-from dev.__main__ import LAUNCH_SPOTS_PATH, SCENARIO_RESTART_MINUTES
+from dev.__main__ import SCENARIO_RESTART_MINUTES
 from dev.background_server import serve_in_background
+from dev.database import LAUNCH_SPOTS_PATH
 from dev.weather.reset import WEATHER_VARIABLES, delete_demo_weather
 from dev.weather.stand_in import WeatherStandIn
 from enxuto.spots.csv_import import import_spots

@@ -2,8 +2,11 @@
 
 from datetime import UTC, datetime, timedelta
 
+from pydantic import TypeAdapter
+
 from enxuto.estimates.history import build_weather_history
-from enxuto.estimates.queries import find_estimate
+from enxuto.estimates.queries import load_estimates_json
+from enxuto.estimates.schemas import EstimateResponse
 from enxuto.estimates.service import REPLAY_DURATION, refresh_estimates
 from enxuto.estimates.sources import load_weather_sources
 from enxuto.geography import Position
@@ -15,6 +18,7 @@ from tests.weather.factories import DRY_WEATHER, create_radar_frame, create_stat
 # The position that `create_spot` uses by default.
 SPOT_POSITION = Position(38.7215, -9.19002)
 KM_PER_DEGREE_OF_LATITUDE = 111.195
+ESTIMATES_ADAPTER = TypeAdapter(list[EstimateResponse])
 
 # On concrete that this weather has warmed, any puddle dries within one hour.
 SUNNY_WEATHER = {
@@ -61,6 +65,12 @@ def create_radar_frames(session, start, end, rate_mm_h):
 def build_hourly_values(values_by_hour, default=0.0):
     """Return 96 values for an ensemble whose first stamp is `get_time(0)`."""
     return [values_by_hour.get(hour, default) for hour in range(96)]
+
+
+def find_estimate(session, spot_id):
+    """Return the estimate that the API serves now, or None."""
+    content = load_estimates_json(session, datetime.now(UTC), [spot_id])
+    return next(iter(ESTIMATES_ADAPTER.validate_json(content)), None)
 
 
 def compute_estimate(session, spot):

@@ -4,12 +4,12 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from dev.database import SERVER_DIRECTORY
-from enxuto.estimates.queries import find_estimate
+from dev.database import LAUNCH_SPOTS_PATH
 from enxuto.spots.csv_import import import_spots
 from enxuto.spots.queries import list_active_spots
 from enxuto.weather.series import HOUR, list_interval_ends
 from enxuto.worker import run_refresh_job
+from tests.estimates.factories import find_estimate
 
 # No station readings were recorded on the days of the radar frames.
 SYNTHETIC_READING = {"precAcumulada": 0, "temperatura": 19, "humidade": 85, "intensidadeVento": 3}
@@ -21,7 +21,7 @@ SYNTHETIC_READINGS = dict.fromkeys(
 @pytest.fixture
 def run_job(session, session_factory, settings, respx_mock, recordings_directory, time_machine):
     """Return a function that runs the job and returns the launch spots' estimates by short name."""
-    import_spots(session, SERVER_DIRECTORY / "data" / "spots.csv")
+    import_spots(session, LAUNCH_SPOTS_PATH)
     stations = (recordings_directory / "ipma" / "stations.json").read_bytes()
     respx_mock.get("https://stations.test/stations.json").respond(content=stations)
 

@@ -4,12 +4,11 @@ from itertools import count
 import pytest
 from sqlalchemy import event, text
 
-from enxuto.estimates.queries import find_estimate
 from enxuto.estimates.service import recompute_estimates, refresh_estimates
 from enxuto.spots.models import SpotStatus
 from enxuto.weather.models import EnsembleForecast
 from tests.concurrency import run_concurrently
-from tests.estimates.factories import get_time
+from tests.estimates.factories import find_estimate, get_time
 from tests.factories import create_report, create_spot
 
 

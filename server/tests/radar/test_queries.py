@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import numpy as np
 from numpy.testing import assert_array_equal
@@ -6,8 +6,8 @@ from numpy.testing import assert_array_equal
 from enxuto.geography import Position
 from enxuto.radar.queries import load_radar_series
 from tests.weather.factories import create_radar_frame
+from tests.weather.responses import NOON
 
-NOON = datetime(2027, 7, 10, 12, tzinfo=UTC)
 LISBON = Position(38.7191, -9.1497)
 
 

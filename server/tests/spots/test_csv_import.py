@@ -8,7 +8,7 @@ from hypothesis import strategies as st
 from typer.testing import CliRunner
 
 from dev.database import (
-    SERVER_DIRECTORY,
+    LAUNCH_SPOTS_PATH,
 )
 from enxuto.__main__ import cli
 from enxuto.csv_table import CsvError
@@ -18,8 +18,6 @@ from enxuto.spots.queries import list_all_spots
 from tests.concurrency import run_concurrently
 from tests.factories import create_spot
 from tests.spots.forms import build_spot_form
-
-LAUNCH_LIST_PATH = SERVER_DIRECTORY / "data" / "spots.csv"
 
 
 @pytest.fixture
@@ -51,7 +49,7 @@ def list_spot_names(session):
 
 
 def test_command_imports_the_launch_list_with_only_a_database_url(run_command, session):
-    result = run_command(LAUNCH_LIST_PATH)
+    result = run_command(LAUNCH_SPOTS_PATH)
 
     assert (result.exit_code, result.output) == (0, "Spots added: 50. Already present: 0.\n")
     areas = Counter(spot.area for spot in list_all_spots(session))
@@ -141,15 +139,15 @@ def test_spot_created_in_the_app_stays_matched_after_an_edit(session, write_rows
 def test_concurrent_imports_add_each_spot_once(session_factory):
     def import_launch_list():
         with session_factory() as session:
-            return import_spots(session, LAUNCH_LIST_PATH).added_count
+            return import_spots(session, LAUNCH_SPOTS_PATH).added_count
 
     assert sorted(run_concurrently(import_launch_list, 3)) == [0, 0, 50]
 
 
 @pytest.fixture
 def imported_launch_rows(session):
-    import_spots(session, LAUNCH_LIST_PATH)
-    return list(csv.DictReader(LAUNCH_LIST_PATH.read_text(encoding="utf-8").splitlines()))
+    import_spots(session, LAUNCH_SPOTS_PATH)
+    return list(csv.DictReader(LAUNCH_SPOTS_PATH.read_text(encoding="utf-8").splitlines()))
 
 
 # The examples share one database, which is valid because none of them may add a spot.

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from dev.database import SERVER_DIRECTORY
+from dev.database import LAUNCH_SPOTS_PATH
 from enxuto.spots.csv_import import import_spots
 from tests.estimates.factories import HUMID_WEATHER, create_station_history, get_time
 from tests.spots.forms import build_spot_form
@@ -44,7 +44,7 @@ def test_approved_suggestion_becomes_a_spot_with_an_estimate(client, admin_clien
 
 
 def test_imported_spots_have_estimates(client, session):
-    import_spots(session, SERVER_DIRECTORY / "data" / "spots.csv")
+    import_spots(session, LAUNCH_SPOTS_PATH)
 
     assert len(client.get("/estimates").json()) == 50
 

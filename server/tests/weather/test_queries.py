@@ -1,13 +1,10 @@
-from datetime import UTC, datetime
-
 import numpy as np
 from numpy.testing import assert_array_equal
 
 from enxuto.weather.queries import load_ensemble, load_station_series
 from enxuto.weather.series import HOUR
 from tests.weather.factories import create_ensemble, create_reading, create_station
-
-NOON = datetime(2027, 7, 10, 12, tzinfo=UTC)
+from tests.weather.responses import NOON
 
 
 def test_null_value_and_absent_hour_are_nan(session):

@@ -3,8 +3,8 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from enxuto.radar.models import RadarFrame, RadarOverlay
+from enxuto.retention import delete_expired_data
 from enxuto.weather.models import StationReading
-from enxuto.weather.retention import delete_expired_weather
 from enxuto.weather.series import HOUR
 from tests.weather.factories import (
     create_radar_frame,
@@ -20,7 +20,7 @@ def test_readings_are_kept_for_30_days(session):
     create_reading(session, station, NOON - HOUR)
     create_reading(session, station, NOON)
 
-    delete_expired_weather(session, NOON + timedelta(days=30))
+    delete_expired_data(session, NOON + timedelta(days=30))
 
     assert session.scalars(select(StationReading.end_time)).all() == [NOON]
 
@@ -29,7 +29,7 @@ def test_radar_rain_is_kept_for_30_days(session):
     create_radar_frame(session, NOON - HOUR)
     create_radar_frame(session, NOON)
 
-    delete_expired_weather(session, NOON + timedelta(days=30))
+    delete_expired_data(session, NOON + timedelta(days=30))
 
     assert session.scalars(select(RadarFrame.time)).all() == [NOON]
 
@@ -38,6 +38,6 @@ def test_overlays_are_kept_for_3_hours(session):
     create_radar_overlay(session, NOON - HOUR)
     create_radar_overlay(session, NOON)
 
-    delete_expired_weather(session, NOON + 3 * HOUR)
+    delete_expired_data(session, NOON + 3 * HOUR)
 
     assert session.scalars(select(RadarOverlay.time)).all() == [NOON]

@@ -15,11 +15,11 @@ from dev.database import (
     get_database_url,
 )
 from enxuto.__main__ import cli
-from enxuto.estimates.queries import find_estimate
 from enxuto.radar.models import RadarFrame
 from enxuto.reports.models import Report
 from enxuto.spots.models import Spot
 from enxuto.suggestions.models import Suggestion
+from tests.estimates.factories import find_estimate
 from tests.factories import create_report, create_spot, create_suggestion
 from tests.weather.factories import create_radar_frame
 from tests.worker.polling import wait_until

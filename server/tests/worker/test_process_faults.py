@@ -3,8 +3,8 @@
 import pytest
 from sqlalchemy import text
 
-from enxuto.estimates.queries import find_estimate
 from enxuto.estimates.service import refresh_estimates
+from tests.estimates.factories import find_estimate
 from tests.factories import create_report, create_spot
 from tests.worker.polling import wait_until
 

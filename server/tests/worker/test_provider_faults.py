@@ -1,10 +1,9 @@
 import httpx
 import pytest
 
-from enxuto.estimates.queries import find_estimate
 from enxuto.estimates.service import refresh_estimates
 from enxuto.worker import run_refresh_job
-from tests.estimates.factories import create_station_history, get_time
+from tests.estimates.factories import create_station_history, find_estimate, get_time
 from tests.factories import create_spot
 from tests.weather.factories import create_ensemble
 

@@ -4,8 +4,8 @@ import pytest
 from sqlalchemy import func, select
 
 from enxuto.photos.models import PhotoFile
-from enxuto.reports.cleanup import delete_expired_report_data
 from enxuto.reports.models import Report, ReportFlag
+from enxuto.retention import delete_expired_data
 from tests.photos.images import create_jpeg
 from tests.reports.requests import list_reports, post_flag, post_report
 
@@ -19,28 +19,23 @@ def report(client, spot):
     return report
 
 
-def run_cleanup(session, now):
-    delete_expired_report_data(session, now)
-    session.commit()
-
-
 @pytest.mark.parametrize(
     ("age", "expected_count"), [(timedelta(hours=24) - SECOND, 1), (timedelta(hours=24), 0)]
 )
 def test_photo_file_is_deleted_at_24_hours(session, now, age, expected_count):
-    run_cleanup(session, now + age)
+    delete_expired_data(session, now + age)
 
     assert session.scalar(select(func.count()).select_from(PhotoFile)) == expected_count
 
 
 def test_expired_photo_keeps_its_slot(client, session, spot, now, report):
-    run_cleanup(session, now + timedelta(hours=25))
+    delete_expired_data(session, now + timedelta(hours=25))
 
     assert list_reports(client, spot) == [report]
 
 
 def test_photo_without_a_file_is_expired(client, session, now, report):
-    run_cleanup(session, now + timedelta(hours=25))
+    delete_expired_data(session, now + timedelta(hours=25))
 
     assert client.get(report["photos"][0]["url"]).status_code == 410
 
@@ -50,7 +45,7 @@ def test_photo_without_a_file_is_expired(client, session, now, report):
     ("age", "expected"), [(timedelta(hours=25) - SECOND, "device-1"), (timedelta(hours=25), None)]
 )
 def test_device_hash_is_erased_at_25_hours(session, now, model, age, expected):
-    run_cleanup(session, now + age)
+    delete_expired_data(session, now + age)
 
     assert session.scalars(select(model.device_hash)).all() == [expected]
 
@@ -59,6 +54,6 @@ def test_device_hash_is_erased_at_25_hours(session, now, model, age, expected):
     ("age", "expected_count"), [(timedelta(days=30) - SECOND, 1), (timedelta(days=30), 0)]
 )
 def test_report_is_deleted_at_30_days(client, session, spot, now, age, expected_count):
-    run_cleanup(session, now + age)
+    delete_expired_data(session, now + age)
 
     assert len(list_reports(client, spot)) == expected_count
