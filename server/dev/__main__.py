@@ -23,7 +23,7 @@ from dev.database import (
     get_database_url,
     migrate_database,
 )
-from dev.weather.reset import WEATHER_VARIABLES, delete_demo_weather
+from dev.weather.reset import WEATHER_SETTINGS, delete_demo_weather
 from dev.weather.stand_in import WeatherStandIn
 from enxuto.__main__ import configure_logging
 from enxuto.database import create_database_engine, create_session_factory
@@ -57,7 +57,7 @@ def run_dev_server(
         origin = stack.enter_context(
             serve_in_background(stand_in.router, translation_stand_in.router)
         )
-        demo_variables = [name for name in WEATHER_VARIABLES if not os.environ.get(name)]
+        demo_setting_names = [name for name in WEATHER_SETTINGS if not os.environ.get(name)]
         set_default_variables(origin)
         app = create_app()
         session_factory, settings = app.state.session_factory, app.state.settings
@@ -65,11 +65,11 @@ def run_dev_server(
         def restart_demo_weather() -> None:
             with hold_job_lock(session_factory, JobLock.REFRESH):
                 stand_in.restart_scenario()
-                delete_demo_weather(session_factory, demo_variables)
+                delete_demo_weather(session_factory, demo_setting_names)
             run_refresh_job(session_factory, settings)
 
         # A later run with live providers must not replay demo rain.
-        stack.callback(delete_demo_weather, session_factory, demo_variables)
+        stack.callback(delete_demo_weather, session_factory, demo_setting_names)
         restart_demo_weather()
         if test_database is None:
             scheduler = create_scheduler(session_factory, settings)
@@ -77,8 +77,8 @@ def run_dev_server(
             scheduler.start()
             stack.callback(scheduler.shutdown)
 
-        if demo_variables:
-            typer.echo(f"Demo weather: set {', '.join(demo_variables)} for live data.")
+        if demo_setting_names:
+            typer.echo(f"Demo weather: set {', '.join(demo_setting_names)} for live data.")
         typer.echo(f"API: http://{host}:{listener.getsockname()[1]}")
         serve_api(app, listener)
 
@@ -116,7 +116,7 @@ def prepare_database(test_database: str | None, *, should_import_spots: bool) ->
 
 
 def set_default_variables(stand_in_origin: str) -> None:
-    defaults = dict.fromkeys([*WEATHER_VARIABLES, "TRANSLATION_API_URL"], stand_in_origin)
+    defaults = dict.fromkeys([*WEATHER_SETTINGS, "TRANSLATION_API_URL"], stand_in_origin)
     defaults["ADMIN_SECRET"] = json.loads(ADMIN_SECRET_PATH.read_bytes())["adminSecret"]
     for name, value in defaults.items():
         os.environ[name] = os.environ.get(name) or value

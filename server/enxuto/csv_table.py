@@ -36,27 +36,27 @@ def read_csv_table(path: Path, row_model: type[RowT]) -> list[CsvRow[RowT]]:
     takes the field's default, or None if it has none. Headers and StrEnum values match regardless
     of case, spacing and punctuation, and float fields accept a decimal comma.
     """
-    text = read_text(path)
-    delimiter = max(DELIMITERS, key=lambda option: count_header_matches(text, option, row_model))
-    rows = split_rows(text, delimiter)
+    text = _read_text(path)
+    delimiter = max(DELIMITERS, key=lambda option: _count_header_matches(text, option, row_model))
+    rows = _split_rows(text, delimiter)
     if not rows:
         raise CsvError("the file is empty")
     header_number = max(
         islice(rows, HEADER_SEARCH_ROW_COUNT),
-        key=lambda number: count_known_columns(rows[number], row_model),
+        key=lambda number: _count_known_columns(rows[number], row_model),
     )
     header = rows[header_number]
-    column_indexes = find_column_indexes(header_number, header, row_model)
+    column_indices = _find_column_indices(header_number, header, row_model)
 
     table, errors = [], []
     for number, cells in rows.items():
         if number <= header_number:
             continue
         try:
-            check_cell_count(number, cells, len(header))
+            _check_cell_count(number, cells, len(header))
             cells += [""] * (len(header) - len(cells))
-            cells_by_column = {column: cells[index] for column, index in column_indexes.items()}
-            table.append(CsvRow(number, validate_row(number, cells_by_column, row_model)))
+            cells_by_column = {column: cells[index] for column, index in column_indices.items()}
+            table.append(CsvRow(number, _validate_row(number, cells_by_column, row_model)))
         except CsvError as error:
             errors.append(str(error))
     if errors:
@@ -70,7 +70,7 @@ def format_cell_error(row_number: int, column: str, message: str) -> str:
     return f"row {row_number}, column {column}: {message}"
 
 
-def read_text(path: Path) -> str:
+def _read_text(path: Path) -> str:
     try:
         return path.read_text(encoding="utf-8-sig")
     except UnicodeDecodeError:
@@ -79,21 +79,21 @@ def read_text(path: Path) -> str:
         raise CsvError(f"cannot read {path}: {error.strerror}") from None
 
 
-def normalise_label(label: str) -> str:
+def _normalise_label(label: str) -> str:
     return re.sub(r"[\W_]", "", label).casefold()
 
 
-def count_known_columns(cells: list[str], row_model: type[BaseModel]) -> int:
-    labels = {normalise_label(cell) for cell in cells}
-    return sum(normalise_label(column) in labels for column in row_model.model_fields)
+def _count_known_columns(cells: list[str], row_model: type[BaseModel]) -> int:
+    labels = {_normalise_label(cell) for cell in cells}
+    return sum(_normalise_label(column) in labels for column in row_model.model_fields)
 
 
-def count_header_matches(text: str, delimiter: str, row_model: type[BaseModel]) -> int:
+def _count_header_matches(text: str, delimiter: str, row_model: type[BaseModel]) -> int:
     lines = text.split("\n")[:HEADER_SEARCH_ROW_COUNT]
-    return max(count_known_columns(line.split(delimiter), row_model) for line in lines)
+    return max(_count_known_columns(line.split(delimiter), row_model) for line in lines)
 
 
-def split_rows(text: str, delimiter: str) -> dict[int, list[str]]:
+def _split_rows(text: str, delimiter: str) -> dict[int, list[str]]:
     """Return the stripped cells of each non-blank row by row number."""
     reader = csv.reader(io.StringIO(text), delimiter=delimiter, skipinitialspace=True, strict=True)
     rows = []
@@ -105,46 +105,46 @@ def split_rows(text: str, delimiter: str) -> dict[int, list[str]]:
     return {number: cells for number, cells in enumerate(rows, start=1) if any(cells)}
 
 
-def find_column_indexes(
+def _find_column_indices(
     header_number: int, header: list[str], row_model: type[BaseModel]
 ) -> dict[str, int]:
-    labels = [normalise_label(cell) for cell in header]
-    column_indexes, missing_columns = {}, []
+    labels = [_normalise_label(cell) for cell in header]
+    column_indices, missing_columns = {}, []
     for column, field in row_model.model_fields.items():
-        label = normalise_label(column)
+        label = _normalise_label(column)
         if labels.count(label) > 1:
             raise CsvError(format_cell_error(header_number, column, "the header is repeated"))
         if label in labels:
-            column_indexes[column] = labels.index(label)
+            column_indices[column] = labels.index(label)
         elif field.is_required():
             missing_columns.append(column)
     if missing_columns:
         raise CsvError(f"row {header_number}: missing columns: {', '.join(missing_columns)}")
-    return column_indexes
+    return column_indices
 
 
-def check_cell_count(row_number: int, cells: list[str], column_count: int) -> None:
+def _check_cell_count(row_number: int, cells: list[str], column_count: int) -> None:
     """Refuse values beyond the last column, since an unquoted delimiter has shifted the row."""
     if any(cells[column_count:]):
         message = "the value has no header; quote any cell that contains the delimiter"
         raise CsvError(format_cell_error(row_number, str(column_count + 1), message))
 
 
-def convert_cell(cell: str, annotation: object) -> str:
+def _convert_cell(cell: str, annotation: object) -> str:
     """Rewrite a spreadsheet's spelling of a value as the one that Pydantic parses."""
     for cell_type in get_args(annotation) or [annotation]:
         if cell_type is float or float in get_args(cell_type):
             return cell.replace(",", ".").replace("\N{MINUS SIGN}", "-")
         if isinstance(cell_type, type) and issubclass(cell_type, StrEnum):
-            members = {normalise_label(member): member.value for member in cell_type}
-            return members.get(normalise_label(cell), cell)
+            members = {_normalise_label(member): member.value for member in cell_type}
+            return members.get(_normalise_label(cell), cell)
     return cell
 
 
-def validate_row(row_number: int, cells: dict[str, str], row_model: type[RowT]) -> RowT:
+def _validate_row(row_number: int, cells: dict[str, str], row_model: type[RowT]) -> RowT:
     fields = row_model.model_fields
     values = {
-        column: convert_cell(cell, fields[column].annotation) or None
+        column: _convert_cell(cell, fields[column].annotation) or None
         for column, cell in cells.items()
         if cell or fields[column].is_required()
     }

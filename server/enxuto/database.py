@@ -16,7 +16,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 SessionFactory = sessionmaker[Session]
 
 
-def get_enum_values(enum_class: type[enum.Enum]) -> list[str]:
+def _get_enum_values(enum_class: type[enum.Enum]) -> list[str]:
     return [member.value for member in enum_class]
 
 
@@ -36,7 +36,7 @@ class Base(DeclarativeBase):
             datetime: DateTime(timezone=True),
             # Enums are stored as text, so a new member needs no migration.
             enum.StrEnum: Enum(
-                enum.StrEnum, native_enum=False, length=32, values_callable=get_enum_values
+                enum.StrEnum, native_enum=False, length=32, values_callable=_get_enum_values
             ),
         },
     )

@@ -15,18 +15,18 @@ def get_settings(request: Request) -> Settings:
     return settings
 
 
-async def get_session_factory(request: Request) -> SessionFactory:
+async def _get_session_factory(request: Request) -> SessionFactory:
     session_factory: SessionFactory = request.app.state.session_factory
     return session_factory
 
 
-SessionFactoryDependency = Annotated[SessionFactory, Depends(get_session_factory)]
+SessionFactoryDependency = Annotated[SessionFactory, Depends(_get_session_factory)]
 
 
-def open_session(session_factory: SessionFactoryDependency) -> Iterator[Session]:
+def _open_session(session_factory: SessionFactoryDependency) -> Iterator[Session]:
     """Yield the request's session. Services commit; uncommitted changes are rolled back."""
     with session_factory() as session:
         yield session
 
 
-SessionDependency = Annotated[Session, Depends(open_session, scope="function")]
+SessionDependency = Annotated[Session, Depends(_open_session, scope="function")]

@@ -127,7 +127,7 @@ def describe_errors(*error_classes: type[ApiError]) -> dict[int | str, dict[str,
     }
 
 
-def create_error_response(
+def _create_error_response(
     status_code: int,
     code: ErrorCode,
     message: str,
@@ -139,7 +139,7 @@ def create_error_response(
 
 
 def render_api_error(error: ApiError) -> JSONResponse:
-    return create_error_response(
+    return _create_error_response(
         error.status_code, error.code, str(error), error.fields, error.headers
     )
 
@@ -155,7 +155,7 @@ def register_error_handlers(app: FastAPI) -> None:
             [part for part in issue["loc"] if isinstance(part, str)][-1]: issue["msg"]
             for issue in error.errors()
         }
-        return create_error_response(
+        return _create_error_response(
             HTTPStatus.UNPROCESSABLE_ENTITY,
             ErrorCode.INVALID_REQUEST,
             "; ".join(f"{field}: {message}" for field, message in messages_by_field.items()),
@@ -165,19 +165,19 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
         code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
-        return create_error_response(error.status_code, code, error.detail, headers=error.headers)
+        return _create_error_response(error.status_code, code, error.detail, headers=error.headers)
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
         # Later lines of the message can quote row values.
         logger.error("Database error: %s", str(error).partition("\n")[0])
-        return create_error_response(
+        return _create_error_response(
             HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable"
         )
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
-        return create_error_response(
+        return _create_error_response(
             HTTPStatus.INTERNAL_SERVER_ERROR, ErrorCode.INTERNAL_ERROR, "internal server error"
         )

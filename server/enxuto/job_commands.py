@@ -40,7 +40,7 @@ def calibrate_spots() -> None:
     worker.run_calibration_job(connect_to_database(load_settings(DatabaseSettings).database_url))
 
 
-@cli.command()
-def delete_expired() -> None:
+@cli.command("delete-expired")
+def delete_expired_data() -> None:
     """Delete expired photos, reports, device hashes and weather."""
     worker.run_cleanup_job(connect_to_database(load_settings(DatabaseSettings).database_url))

@@ -50,7 +50,7 @@ ROUTERS = [
 UNLIMITED_ROUTERS = [health.router, spot_routes.router, estimate_routes.router]
 
 
-def get_operation_id(route: APIRoute) -> str:
+def _get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
 
 
@@ -59,7 +59,7 @@ def build_api() -> FastAPI:
     app = FastAPI(
         title="Enxuto API",
         version="1.0.0",
-        generate_unique_id_function=get_operation_id,
+        generate_unique_id_function=_get_operation_id,
         responses=describe_errors(InvalidRequestError),
     )
     app.state.admin_failure_limiter = create_admin_failure_limiter()

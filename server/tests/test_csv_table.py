@@ -20,11 +20,11 @@ class Reading(BaseModel):
 def read_table(tmp_path_factory):
     path = tmp_path_factory.mktemp("csv") / "table.csv"
 
-    def read(text, encoding="utf-8"):
+    def parse_text(text, encoding="utf-8"):
         path.write_bytes(text.encode(encoding))
         return read_csv_table(path, Reading)
 
-    return read
+    return parse_text
 
 
 @pytest.mark.parametrize(

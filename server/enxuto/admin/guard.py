@@ -25,12 +25,12 @@ def create_admin_failure_limiter() -> RateLimiter:
     return RateLimiter(MAX_FAILURES_PER_ADDRESS, FAILURE_WINDOW)
 
 
-def is_admin_secret(token: str, admin_secret: SecretStr) -> bool:
+def _is_admin_secret(token: str, admin_secret: SecretStr) -> bool:
     # Starlette decodes headers as Latin-1, so encoding `token` again restores the bytes sent.
     return secrets.compare_digest(token.encode("latin-1"), admin_secret.get_secret_value().encode())
 
 
-async def authenticate_request(request: Request) -> None:
+async def _authenticate_request(request: Request) -> None:
     credentials = await bearer_scheme(request)
     settings = get_settings(request)
     if credentials is not None:
@@ -38,7 +38,7 @@ async def authenticate_request(request: Request) -> None:
         address_key = get_address_key(request.scope)
         # The limit precedes the comparison. Otherwise a throttled address could keep guessing.
         failure_limiter.check_limit(address_key)
-        if is_admin_secret(credentials.credentials, settings.admin_secret):
+        if _is_admin_secret(credentials.credentials, settings.admin_secret):
             return
         failure_limiter.count_event(address_key)
     raise UnauthorizedError(
@@ -54,7 +54,7 @@ class AdminRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def handle_admin_request(request: Request) -> Response:
-            await authenticate_request(request)
+            await _authenticate_request(request)
             return await handle_request(request)
 
         return handle_admin_request

@@ -34,13 +34,15 @@ def compute_forecasts(
     point_indices = find_nearest_points(list_positions([state.spot for state in current_states]))
     member_count = members.precipitation_mm.shape[1]
 
-    states = np.empty((ENTRY_COUNT, member_count, len(current_states)), dtype=np.int8)
+    member_state_indices = np.empty((ENTRY_COUNT, member_count, len(current_states)), dtype=np.int8)
     for index, indices in enumerate(_simulate_members(current_states, members, point_indices, now)):
         minimum_indices = [_get_minimum_index(state, hours[index]) for state in current_states]
-        states[index] = np.maximum(indices, minimum_indices)
-    state_indices = np.percentile(states, STATE_PERCENTILE, axis=1, method="inverted_cdf")
+        member_state_indices[index] = np.maximum(indices, minimum_indices)
+    state_indices = np.percentile(
+        member_state_indices, STATE_PERCENTILE, axis=1, method="inverted_cdf"
+    )
     # Rounding down keeps a chance just under the percentile from being displayed as 70%.
-    dry_percentages = 100 * (states == DRY_INDEX).sum(axis=1) // member_count
+    dry_percentages = 100 * (member_state_indices == DRY_INDEX).sum(axis=1) // member_count
     weather = _summarise_weather(members)
 
     return [

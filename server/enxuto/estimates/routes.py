@@ -17,7 +17,7 @@ router = APIRouter(tags=["estimates"])
 cache = ResponseCache()
 
 
-def split_commas(values: list[str]) -> list[str]:
+def _split_commas(values: list[str]) -> list[str]:
     return [part for value in values for part in value.split(",") if part]
 
 
@@ -28,7 +28,7 @@ SpotIdsQuery = Annotated[
         max_length=MAX_SPOT_ID_COUNT,
         description="Comma-separated or repeated. All active spots when omitted.",
     ),
-    BeforeValidator(split_commas),
+    BeforeValidator(_split_commas),
 ]
 
 

@@ -7,7 +7,7 @@ UVICORN_LOGGER_NAMES = ("uvicorn.access", "uvicorn.error")
 REQUEST_LINE_PREFIX = '%s - "'
 
 
-def redact_client_address(record: logging.LogRecord) -> bool:
+def _redact_client_address(record: logging.LogRecord) -> bool:
     if str(record.msg).startswith(REQUEST_LINE_PREFIX) and isinstance(record.args, tuple):
         record.args = ("-", *record.args[1:])
     return True
@@ -15,4 +15,4 @@ def redact_client_address(record: logging.LogRecord) -> bool:
 
 def install_access_log_filter() -> None:
     for logger_name in UVICORN_LOGGER_NAMES:
-        logging.getLogger(logger_name).addFilter(redact_client_address)
+        logging.getLogger(logger_name).addFilter(_redact_client_address)

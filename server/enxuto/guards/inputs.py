@@ -1,9 +1,10 @@
-"""Types of the request values that all public writes share."""
+"""Types of the request values that several routes share."""
 
 import re
 from typing import Annotated
+from uuid import UUID
 
-from fastapi import Header
+from fastapi import Header, Path
 from pydantic import AfterValidator
 
 # PostgreSQL text cannot hold NUL, and UTF-8 cannot encode a lone surrogate.
@@ -29,3 +30,6 @@ DeviceHashHeader = Annotated[
         description="A random identifier of the installation, used only for rate limiting.",
     ),
 ]
+
+
+IdPath = Annotated[UUID, Path(alias="id")]

@@ -66,7 +66,7 @@ class RateLimiter:
             self._buckets.popitem(last=False)
 
 
-def is_public_write(scope: Scope) -> bool:
+def _is_public_write(scope: Scope) -> bool:
     return (
         scope["type"] == "http"
         and scope["method"] not in ("GET", "HEAD", "OPTIONS")
@@ -82,7 +82,7 @@ class WriteRateLimitMiddleware:
         self.rate_limiter = RateLimiter(MAX_WRITES_PER_ADDRESS, WRITE_WINDOW)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if is_public_write(scope):
+        if _is_public_write(scope):
             try:
                 self.rate_limiter.count_event(get_address_key(scope))
             except RateLimitedError as error:

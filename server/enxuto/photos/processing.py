@@ -20,7 +20,7 @@ class InvalidPhotoError(Exception):
     pass
 
 
-def decode_upright_image(jpeg: bytes) -> Image.Image:
+def _decode_upright_image(jpeg: bytes) -> Image.Image:
     try:
         with Image.open(BytesIO(jpeg), formats=["JPEG"]) as image:
             # `open` has read only the header, so an oversized image is never decoded.
@@ -36,7 +36,7 @@ def decode_upright_image(jpeg: bytes) -> Image.Image:
     return upright_image
 
 
-def encode_jpeg(image: Image.Image) -> bytes:
+def _encode_jpeg(image: Image.Image) -> bytes:
     """Encode `image` at the highest of JPEG_QUALITIES that fits in MAX_PHOTO_BYTES."""
     for quality in JPEG_QUALITIES:
         buffer = BytesIO()
@@ -52,7 +52,7 @@ def build_photo_file(jpeg: bytes) -> PhotoFile:
         raise InvalidPhotoError(f"must be at most {MAX_PHOTO_BYTES} bytes, got {len(jpeg)}")
     if jpeg.count(START_OF_SCAN_MARKER) > MAX_SCAN_COUNT:
         raise InvalidPhotoError(f"must have at most {MAX_SCAN_COUNT} scans")
-    image = decode_upright_image(jpeg)
-    full_size_jpeg = encode_jpeg(image)
+    image = _decode_upright_image(jpeg)
+    full_size_jpeg = _encode_jpeg(image)
     image.thumbnail((THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX))
-    return PhotoFile(jpeg=full_size_jpeg, thumbnail_jpeg=encode_jpeg(image))
+    return PhotoFile(jpeg=full_size_jpeg, thumbnail_jpeg=_encode_jpeg(image))

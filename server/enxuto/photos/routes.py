@@ -7,6 +7,7 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from enxuto.dependencies import SessionDependency
 from enxuto.errors import NotFoundError, PhotoExpiredError, describe_errors
+from enxuto.guards.inputs import IdPath
 from enxuto.photos.models import Photo, PhotoFile
 
 JPEG_MEDIA_TYPE = "image/jpeg"
@@ -21,7 +22,7 @@ router = APIRouter(
 )
 
 
-def create_jpeg_response(
+def _create_jpeg_response(
     session: Session, photo_id: UUID, jpeg_column: InstrumentedAttribute[bytes]
 ) -> Response:
     query = select(Photo.expires_at, jpeg_column).outerjoin(Photo.file).where(Photo.id == photo_id)
@@ -38,10 +39,10 @@ def create_jpeg_response(
 
 
 @router.get("/photos/{id}")
-def get_photo(id: UUID, session: SessionDependency) -> Response:
-    return create_jpeg_response(session, id, PhotoFile.jpeg)
+def get_photo(photo_id: IdPath, session: SessionDependency) -> Response:
+    return _create_jpeg_response(session, photo_id, PhotoFile.jpeg)
 
 
 @router.get("/photos/{id}/thumbnail")
-def get_photo_thumbnail(id: UUID, session: SessionDependency) -> Response:
-    return create_jpeg_response(session, id, PhotoFile.thumbnail_jpeg)
+def get_photo_thumbnail(photo_id: IdPath, session: SessionDependency) -> Response:
+    return _create_jpeg_response(session, photo_id, PhotoFile.thumbnail_jpeg)

@@ -46,11 +46,11 @@ def join_url(base_url: HttpUrl, path: str) -> str:
 
 
 @cache
-def get_ssl_context() -> ssl.SSLContext:
+def _get_ssl_context() -> ssl.SSLContext:
     return httpx.create_ssl_context()
 
 
-async def read_body(response: httpx.Response, max_body_bytes: int) -> bytes:
+async def _read_body(response: httpx.Response, max_body_bytes: int) -> bytes:
     if not response.is_success:
         raise ProviderStatusError(response)
     body = bytearray()
@@ -82,11 +82,11 @@ def fetch_body(
             httpx.AsyncClient(
                 headers={"User-Agent": "Enxuto/1.0"},
                 timeout=httpx.Timeout(None, connect=CONNECT_TIMEOUT_SECONDS),
-                verify=get_ssl_context(),
+                verify=_get_ssl_context(),
             ) as client,
             client.stream(method, url, params=params, json=json) as response,
         ):
-            return await read_body(response, max_body_bytes)
+            return await _read_body(response, max_body_bytes)
 
     # Messages name only the path, because the rest of `url` can hold credentials.
     path = httpx.URL(url).path

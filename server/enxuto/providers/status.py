@@ -11,7 +11,7 @@ from enxuto.providers.models import Provider, ProviderStatus
 MAX_ERROR_MESSAGE_LENGTH = 300
 
 
-def upsert_status(session: Session, provider: Provider, **values: datetime | str) -> None:
+def _upsert_status(session: Session, provider: Provider, **values: datetime | str) -> None:
     session.execute(
         insert(ProviderStatus)
         .values(provider=provider, **values)
@@ -20,17 +20,17 @@ def upsert_status(session: Session, provider: Provider, **values: datetime | str
 
 
 def record_success(session: Session, provider: Provider, now: datetime) -> None:
-    upsert_status(session, provider, last_success_at=now)
+    _upsert_status(session, provider, last_success_at=now)
 
 
 def record_error(session: Session, provider: Provider, now: datetime, message: str) -> None:
-    upsert_status(
+    _upsert_status(
         session, provider, last_error_at=now, last_error_message=message[:MAX_ERROR_MESSAGE_LENGTH]
     )
 
 
 def schedule_poll(session: Session, provider: Provider, next_poll_at: datetime) -> None:
-    upsert_status(session, provider, next_poll_at=next_poll_at)
+    _upsert_status(session, provider, next_poll_at=next_poll_at)
 
 
 def claim_poll(session: Session, provider: Provider, now: datetime, next_poll_at: datetime) -> bool:

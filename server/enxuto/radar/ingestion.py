@@ -24,7 +24,7 @@ def ingest_radar(session: Session, base_url: HttpUrl, now: datetime) -> datetime
     """Store missing frames, newest first, committing each. Return the time of the next poll."""
     file_names = fetch_index(base_url)
     failure_reason = "imgs-radar.json lists none"
-    for time in list_missing_times(session, {time for time in file_names if time <= now}):
+    for time in _list_missing_times(session, {time for time in file_names if time <= now}):
         if datetime.now(UTC) - now > MAX_RUN_DURATION:
             break
         try:
@@ -44,7 +44,7 @@ def ingest_radar(session: Session, base_url: HttpUrl, now: datetime) -> datetime
     return now
 
 
-def list_missing_times(session: Session, times: set[datetime]) -> list[datetime]:
+def _list_missing_times(session: Session, times: set[datetime]) -> list[datetime]:
     """Return those of `times` that have no stored frame, newest first."""
     if not times:
         return []

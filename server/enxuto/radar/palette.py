@@ -14,16 +14,16 @@ PALETTE_RGB = PALETTE_TABLE[:, 1:4].astype(np.uint8)
 PALETTE_RATES_MM_H = PALETTE_TABLE[:, 4].astype(np.float32)
 
 
-def pack_rgb(pixels: NDArray[np.uint8]) -> NDArray[np.int32]:
+def _pack_rgb(pixels: NDArray[np.uint8]) -> NDArray[np.int32]:
     channels = pixels.astype(np.int32)
     return channels[..., 0] << 16 | channels[..., 1] << 8 | channels[..., 2]
 
 
 def convert_to_rates(rgba: NDArray[np.uint8]) -> NDArray[np.float32]:
     """Return mm/h: 0 if transparent, NaN for the black coastline and other unknown colours."""
-    rates_by_colour = dict(zip(pack_rgb(PALETTE_RGB), PALETTE_RATES_MM_H, strict=True))
+    rates_by_colour = dict(zip(_pack_rgb(PALETTE_RGB), PALETTE_RATES_MM_H, strict=True))
     is_opaque = rgba[..., 3] > 0
-    colours, colour_indices = np.unique(pack_rgb(rgba)[is_opaque], return_inverse=True)
+    colours, colour_indices = np.unique(_pack_rgb(rgba)[is_opaque], return_inverse=True)
     colour_rates = np.array([rates_by_colour.get(colour, np.nan) for colour in colours])
     rates_mm_h = np.zeros(is_opaque.shape, dtype=np.float32)
     rates_mm_h[is_opaque] = colour_rates[colour_indices]

@@ -10,12 +10,12 @@ FRAME_WIDTH = 1500
 FRAME_HEIGHT = 2331
 
 
-def project_latitude(lat: float) -> float:
+def _project_latitude(lat: float) -> float:
     return math.asinh(math.tan(math.radians(lat)))
 
 
-NORTH_Y = project_latitude(FRAME_BOUNDS.north)
-Y_PER_ROW = (NORTH_Y - project_latitude(FRAME_BOUNDS.south)) / FRAME_HEIGHT
+NORTH_Y = _project_latitude(FRAME_BOUNDS.north)
+Y_PER_ROW = (NORTH_Y - _project_latitude(FRAME_BOUNDS.south)) / FRAME_HEIGHT
 DEGREES_PER_COLUMN = (FRAME_BOUNDS.east - FRAME_BOUNDS.west) / FRAME_WIDTH
 
 
@@ -36,7 +36,7 @@ class PixelWindow:
 def locate_pixel(position: Position) -> tuple[int, int]:
     """Return the column and row of the pixel that contains `position`."""
     column = (position.lon - FRAME_BOUNDS.west) / DEGREES_PER_COLUMN
-    row = (NORTH_Y - project_latitude(position.lat)) / Y_PER_ROW
+    row = (NORTH_Y - _project_latitude(position.lat)) / Y_PER_ROW
     return math.floor(column), math.floor(row)
 
 

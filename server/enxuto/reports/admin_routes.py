@@ -1,10 +1,9 @@
-from uuid import UUID
-
 from fastapi import status
 
 from enxuto.admin.guard import create_admin_router
 from enxuto.dependencies import SessionDependency
 from enxuto.errors import NotFoundError, describe_errors
+from enxuto.guards.inputs import IdPath
 from enxuto.reports import moderation
 from enxuto.reports.schemas import FlaggedReportResponse
 from enxuto.translations.models import Language
@@ -25,8 +24,8 @@ def list_flagged_reports(
     status_code=status.HTTP_204_NO_CONTENT,
     responses=describe_errors(NotFoundError),
 )
-def dismiss_report_flags(id: UUID, session: SessionDependency) -> None:
-    moderation.delete_flags(session, id)
+def dismiss_report_flags(report_id: IdPath, session: SessionDependency) -> None:
+    moderation.delete_flags(session, report_id)
 
 
 @router.delete(
@@ -34,6 +33,6 @@ def dismiss_report_flags(id: UUID, session: SessionDependency) -> None:
     status_code=status.HTTP_204_NO_CONTENT,
     responses=describe_errors(NotFoundError),
 )
-def delete_report(id: UUID, session: SessionDependency) -> None:
+def delete_report(report_id: IdPath, session: SessionDependency) -> None:
     """Delete a report with its photos and translations, and recompute its spot's estimate."""
-    moderation.delete_report(session, id)
+    moderation.delete_report(session, report_id)

@@ -17,7 +17,7 @@ from enxuto.translations.models import Language
 MAX_FLAGGED_REPORT_COUNT = 100
 
 
-def lock_report(session: Session, report_id: UUID) -> Report:
+def _lock_report(session: Session, report_id: UUID) -> Report:
     report = session.get(Report, report_id, with_for_update=True)
     if report is None:
         raise NotFoundError(f"report {report_id} does not exist", field="id")
@@ -25,7 +25,7 @@ def lock_report(session: Session, report_id: UUID) -> Report:
 
 
 def store_flag(session: Session, report_id: UUID, device_hash: str) -> None:
-    lock_report(session, report_id)
+    _lock_report(session, report_id)
     statement = insert(ReportFlag).values(report_id=report_id, device_hash=device_hash)
     session.execute(statement.on_conflict_do_nothing())
     session.commit()
@@ -58,13 +58,13 @@ def load_flagged_reports(
 
 
 def delete_flags(session: Session, report_id: UUID) -> None:
-    lock_report(session, report_id)
+    _lock_report(session, report_id)
     session.execute(delete(ReportFlag).where(ReportFlag.report_id == report_id))
     session.commit()
 
 
 def delete_report(session: Session, report_id: UUID) -> None:
-    report = lock_report(session, report_id)
+    report = _lock_report(session, report_id)
     session.delete(report)
     recompute_estimates(session, [report.spot_id])
     session.commit()

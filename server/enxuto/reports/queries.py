@@ -18,11 +18,11 @@ PAGE_SIZE = 20
 CURSOR_PATTERN = r"^([0-9]{1,17}_[0-9a-f]{32})?$"
 
 
-def encode_cursor(report: ReportResponse) -> str:
+def _encode_cursor(report: ReportResponse) -> str:
     return f"{(report.observed_at - UNIX_EPOCH) // timedelta(microseconds=1)}_{report.id.hex}"
 
 
-def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
+def _decode_cursor(cursor: str) -> tuple[datetime, UUID]:
     microseconds, report_id = cursor.split("_")
     return UNIX_EPOCH + timedelta(microseconds=int(microseconds)), UUID(report_id)
 
@@ -66,8 +66,8 @@ def load_report_page(
         .limit(PAGE_SIZE + 1)
     )
     if cursor:
-        query = query.where(tuple_(Report.observed_at, Report.id) < decode_cursor(cursor))
+        query = query.where(tuple_(Report.observed_at, Report.id) < _decode_cursor(cursor))
     rows = session.execute(query).all()
     items = [build_report_response(*row) for row in rows[:PAGE_SIZE]]
-    next_cursor = encode_cursor(items[-1]) if len(rows) > PAGE_SIZE else None
+    next_cursor = _encode_cursor(items[-1]) if len(rows) > PAGE_SIZE else None
     return ReportPage(items=items, next_cursor=next_cursor)

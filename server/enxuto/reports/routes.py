@@ -1,11 +1,10 @@
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, Form, Query, Request, Response, status
 
 from enxuto import errors
 from enxuto.dependencies import SessionDependency
-from enxuto.guards.inputs import DeviceHashHeader
+from enxuto.guards.inputs import DeviceHashHeader, IdPath
 from enxuto.reports.moderation import store_flag
 from enxuto.reports.queries import CURSOR_PATTERN, load_report, load_report_page
 from enxuto.reports.schemas import ReportForm, ReportPage, ReportResponse
@@ -52,13 +51,13 @@ def create_report(
 
 @router.get("/spots/{id}/reports", responses=errors.describe_errors(errors.SpotNotFoundError))
 def list_spot_reports(
-    id: UUID,
+    spot_id: IdPath,
     session: SessionDependency,
     lang: Language | None = None,
     cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
 ) -> ReportPage:
     """List a spot's reports, newest observation first. `cursor` is a page's `nextCursor`."""
-    return load_report_page(session, get_active_spot(session, id).id, lang, cursor)
+    return load_report_page(session, get_active_spot(session, spot_id).id, lang, cursor)
 
 
 @router.post(
@@ -66,6 +65,8 @@ def list_spot_reports(
     status_code=status.HTTP_204_NO_CONTENT,
     responses=errors.describe_errors(errors.NotFoundError, errors.RateLimitedError),
 )
-def flag_report(id: UUID, device_hash: DeviceHashHeader, session: SessionDependency) -> None:
+def flag_report(
+    report_id: IdPath, device_hash: DeviceHashHeader, session: SessionDependency
+) -> None:
     """Queue a report for the curator. A device's repeated flag counts once."""
-    store_flag(session, id, device_hash)
+    store_flag(session, report_id, device_hash)

@@ -21,7 +21,7 @@ from enxuto.translations.models import TranslationJob
 MIN_REPORT_INTERVAL = timedelta(minutes=10)
 
 
-def compute_observation_time(age_seconds: float, received_at: datetime) -> datetime:
+def _compute_observation_time(age_seconds: float, received_at: datetime) -> datetime:
     if age_seconds > MAX_AGE_SECONDS:
         raise ReportTooOldError(
             f"ageSeconds must be at most {MAX_AGE_SECONDS}, got {age_seconds:g}", field="ageSeconds"
@@ -29,7 +29,7 @@ def compute_observation_time(age_seconds: float, received_at: datetime) -> datet
     return received_at - timedelta(seconds=age_seconds)
 
 
-def check_report_interval(
+def _check_report_interval(
     session: Session, form: ReportForm, device_hash: str, observed_at: datetime
 ) -> None:
     conflicting_time = session.scalar(
@@ -49,7 +49,7 @@ def check_report_interval(
         )
 
 
-def build_photo_files(uploads: Sequence[UploadFile]) -> list[PhotoFile]:
+def _build_photo_files(uploads: Sequence[UploadFile]) -> list[PhotoFile]:
     photo_files = []
     for index, upload in enumerate(uploads):
         try:
@@ -59,7 +59,7 @@ def build_photo_files(uploads: Sequence[UploadFile]) -> list[PhotoFile]:
     return photo_files
 
 
-def insert_report(
+def _insert_report(
     session: Session, form: ReportForm, device_hash: str, observed_at: datetime
 ) -> Report | None:
     """Return the new row, or None if a concurrent request has stored `form.id`."""
@@ -82,19 +82,19 @@ def store_report(
     """Commit the report and return True, or return False if `form.id` is already stored."""
     if session.get(Report, form.id):
         return False
-    observed_at = compute_observation_time(form.age_seconds, received_at)
+    observed_at = _compute_observation_time(form.age_seconds, received_at)
     get_active_spot(session, form.spot_id)
     # Photo processing is slow, so refuse early and return the connection to the pool first.
-    check_report_interval(session, form, device_hash, observed_at)
+    _check_report_interval(session, form, device_hash, observed_at)
     session.rollback()
-    photo_files = build_photo_files(form.photos)
+    photo_files = _build_photo_files(form.photos)
 
     # The lock serialises a device's requests across processes until the transaction ends.
     acquire_advisory_lock(session, f"report-device:{device_hash}")
-    report = insert_report(session, form, device_hash, observed_at)
+    report = _insert_report(session, form, device_hash, observed_at)
     if report is None:
         return False
-    check_report_interval(session, form, device_hash, observed_at)
+    _check_report_interval(session, form, device_hash, observed_at)
     expires_at = report.created_at + PHOTO_LIFETIME
     session.add_all(
         Photo(report_id=report.id, position=position, expires_at=expires_at, file=photo_file)

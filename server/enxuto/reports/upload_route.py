@@ -12,7 +12,7 @@ from starlette.requests import ClientDisconnect
 from enxuto.errors import InvalidRequestError
 
 
-async def is_body_truncated(request: Request) -> bool:
+async def _is_body_truncated(request: Request) -> bool:
     """Detect a missing closing boundary, which python-multipart accepts, losing the last field."""
     _, options = parse_options_header(request.headers.get("Content-Type"))
     boundary = options.get(b"boundary")
@@ -30,7 +30,7 @@ class UploadRoute(APIRoute):
 
         async def handle_upload(request: Request) -> Response:
             request.state.received_at = datetime.now(UTC)
-            if await is_body_truncated(request):
+            if await _is_body_truncated(request):
                 raise InvalidRequestError("body has no closing multipart boundary", field="body")
             return await handle_request(request)
 

@@ -37,38 +37,38 @@ class SpotKey:
 def import_spots(session: Session, path: Path) -> ImportResult:
     """Add and commit the new spots in `path`, or raise CsvError and add none."""
     rows = read_csv_table(path, SpotFields)
-    check_duplicate_rows(rows)
+    _check_duplicate_rows(rows)
     # Serialises concurrent imports, which would each see the same rows as new.
     session.execute(text("LOCK TABLE spot_import_keys IN EXCLUSIVE MODE"))
-    existing_ids = match_rows(rows, list_spot_keys(session))
+    existing_ids = _match_rows(rows, _list_spot_keys(session))
     new_ids = {row.number: uuid4() for row in rows if row.number not in existing_ids}
     insert_spots(
         session, {new_ids[row.number]: row.record for row in rows if row.number in new_ids}
     )
-    store_import_keys(session, rows, existing_ids | new_ids)
+    _store_import_keys(session, rows, existing_ids | new_ids)
     session.commit()
     return ImportResult(added_count=len(new_ids), existing_count=len(existing_ids))
 
 
-def compute_offset_degrees(fields: SpotFields, other: SpotFields | SpotKey) -> float:
+def _compute_offset_degrees(fields: SpotFields, other: SpotFields | SpotKey) -> float:
     return max(abs(fields.lat - other.lat), abs(fields.lon - other.lon))
 
 
-def is_name_match(fields: SpotFields, other: SpotFields | SpotKey) -> bool:
+def _is_name_match(fields: SpotFields, other: SpotFields | SpotKey) -> bool:
     return (
         fields.name.casefold() == other.name.casefold()
-        and compute_offset_degrees(fields, other) <= SAME_NAME_TOLERANCE_DEGREES
+        and _compute_offset_degrees(fields, other) <= SAME_NAME_TOLERANCE_DEGREES
     )
 
 
-def is_position_match(fields: SpotFields, other: SpotKey) -> bool:
-    return compute_offset_degrees(fields, other) <= SAME_POSITION_TOLERANCE_DEGREES
+def _is_position_match(fields: SpotFields, other: SpotKey) -> bool:
+    return _compute_offset_degrees(fields, other) <= SAME_POSITION_TOLERANCE_DEGREES
 
 
-def check_duplicate_rows(rows: list[CsvRow[SpotFields]]) -> None:
+def _check_duplicate_rows(rows: list[CsvRow[SpotFields]]) -> None:
     errors = []
     for row in rows:
-        first_row = next(other for other in rows if is_name_match(row.record, other.record))
+        first_row = next(other for other in rows if _is_name_match(row.record, other.record))
         if first_row is not row:
             message = f"{row.record.name!r} duplicates row {first_row.number}"
             errors.append(format_cell_error(row.number, "name", message))
@@ -76,7 +76,7 @@ def check_duplicate_rows(rows: list[CsvRow[SpotFields]]) -> None:
         raise CsvError("\n".join(errors))
 
 
-def list_spot_keys(session: Session) -> list[SpotKey]:
+def _list_spot_keys(session: Session) -> list[SpotKey]:
     """Return every spot's current name and position, and each one that it was imported with."""
     query = union(
         select(Spot.id, Spot.name, Spot.lat, Spot.lon),
@@ -85,24 +85,24 @@ def list_spot_keys(session: Session) -> list[SpotKey]:
     return [SpotKey(*columns) for columns in session.execute(query)]
 
 
-def match_rows(rows: list[CsvRow[SpotFields]], keys: list[SpotKey]) -> dict[int, UUID]:
+def _match_rows(rows: list[CsvRow[SpotFields]], keys: list[SpotKey]) -> dict[int, UUID]:
     """Return the ids of stored spots by row number.
 
     A row without a name match was renamed in the file if it has the position of a spot that no
     other row matches.
     """
     spot_ids = {
-        row.number: key.spot_id for row in rows for key in keys if is_name_match(row.record, key)
+        row.number: key.spot_id for row in rows for key in keys if _is_name_match(row.record, key)
     }
     for row in [row for row in rows if row.number not in spot_ids]:
         for key in keys:
-            if is_position_match(row.record, key) and key.spot_id not in spot_ids.values():
+            if _is_position_match(row.record, key) and key.spot_id not in spot_ids.values():
                 spot_ids[row.number] = key.spot_id
                 break
     return spot_ids
 
 
-def store_import_keys(
+def _store_import_keys(
     session: Session, rows: Iterable[CsvRow[SpotFields]], spot_ids: dict[int, UUID]
 ) -> None:
     keys = [

@@ -1,11 +1,9 @@
-from typing import Annotated
-from uuid import UUID
-
-from fastapi import APIRouter, Path, Request, Response, status
+from fastapi import APIRouter, Request, Response, status
 
 from enxuto.admin.guard import create_admin_router
 from enxuto.dependencies import SessionDependency, SessionFactoryDependency
 from enxuto.errors import SpotNotFoundError, describe_errors
+from enxuto.guards.inputs import IdPath
 from enxuto.response_cache import ResponseCache
 from enxuto.spots import service
 from enxuto.spots.queries import list_all_spots, load_spots_json, load_spots_version
@@ -45,7 +43,7 @@ def create_spot(
 
 @admin_router.put("/spots/{id}", responses=describe_errors(SpotNotFoundError))
 def update_spot(
-    spot_id: Annotated[UUID, Path(alias="id")], body: SpotUpdateRequest, session: SessionDependency
+    spot_id: IdPath, body: SpotUpdateRequest, session: SessionDependency
 ) -> SpotResponse:
     """Edit a spot. The status `rejected` hides it and `active` restores it."""
     return SpotResponse.model_validate(service.update_spot(session, spot_id, body))

@@ -21,7 +21,7 @@ def normalise_text(value: object) -> object:
     return unicodedata.normalize("NFC", normalise_user_text(value))
 
 
-def normalise_line(value: object) -> object:
+def _normalise_line(value: object) -> object:
     text = normalise_text(value)
     return " ".join(text.split()) if isinstance(text, str) else text
 
@@ -29,7 +29,7 @@ def normalise_line(value: object) -> object:
 class BasicSpotFields(Schema):
     """The fields that a suggestion has in common with a spot."""
 
-    name: Annotated[str, Field(min_length=3, max_length=60), BeforeValidator(normalise_line)]
+    name: Annotated[str, Field(min_length=3, max_length=60), BeforeValidator(_normalise_line)]
     lat: float = Field(ge=REGION.south, le=REGION.north)
     lon: float = Field(ge=REGION.west, le=REGION.east)
     surface: Surface
@@ -37,7 +37,7 @@ class BasicSpotFields(Schema):
 
 
 class SpotFields(BasicSpotFields):
-    name_short: Annotated[str, Field(min_length=1, max_length=12), BeforeValidator(normalise_line)]
+    name_short: Annotated[str, Field(min_length=1, max_length=12), BeforeValidator(_normalise_line)]
     area: Area
     access: Annotated[str, Field(min_length=1, max_length=500), BeforeValidator(normalise_text)]
 

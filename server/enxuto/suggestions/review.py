@@ -12,7 +12,7 @@ from enxuto.spots.schemas import SpotFields
 from enxuto.spots.service import insert_spots
 from enxuto.suggestions.models import Suggestion, SuggestionStatus
 
-MAX_LISTED_SUGGESTIONS = 200
+MAX_LISTED_SUGGESTION_COUNT = 200
 
 
 def list_pending_suggestions(session: Session) -> Sequence[Suggestion]:
@@ -20,12 +20,12 @@ def list_pending_suggestions(session: Session) -> Sequence[Suggestion]:
         select(Suggestion)
         .where(Suggestion.status == SuggestionStatus.PENDING)
         .order_by(Suggestion.created_at, Suggestion.id)
-        .limit(MAX_LISTED_SUGGESTIONS)
+        .limit(MAX_LISTED_SUGGESTION_COUNT)
     ).all()
 
 
 def approve_suggestion(session: Session, suggestion_id: UUID, fields: SpotFields) -> Spot:
-    suggestion = set_review_status(session, suggestion_id, SuggestionStatus.APPROVED)
+    suggestion = _set_review_status(session, suggestion_id, SuggestionStatus.APPROVED)
     if suggestion.spot_id is not None:
         return session.get_one(Spot, suggestion.spot_id)
     [spot] = insert_spots(session, {uuid4(): fields})
@@ -35,11 +35,11 @@ def approve_suggestion(session: Session, suggestion_id: UUID, fields: SpotFields
 
 
 def reject_suggestion(session: Session, suggestion_id: UUID) -> None:
-    set_review_status(session, suggestion_id, SuggestionStatus.REJECTED)
+    _set_review_status(session, suggestion_id, SuggestionStatus.REJECTED)
     session.commit()
 
 
-def set_review_status(
+def _set_review_status(
     session: Session, suggestion_id: UUID, status: SuggestionStatus
 ) -> Suggestion:
     """Set `status` under a row lock, which serialises concurrent reviews."""

@@ -1,7 +1,4 @@
-from typing import Annotated
-from uuid import UUID
-
-from fastapi import APIRouter, Path, Request, Response, status
+from fastapi import APIRouter, Request, Response, status
 
 from enxuto.admin.guard import create_admin_router
 from enxuto.dependencies import SessionDependency
@@ -11,7 +8,7 @@ from enxuto.errors import (
     SuggestionAlreadyReviewedError,
     describe_errors,
 )
-from enxuto.guards.inputs import DeviceHashHeader
+from enxuto.guards.inputs import DeviceHashHeader, IdPath
 from enxuto.guards.scope import get_address_key
 from enxuto.spots.schemas import SpotFields, SpotResponse
 from enxuto.suggestions import review
@@ -20,7 +17,6 @@ from enxuto.suggestions.submission import submit_suggestion
 
 REVIEW_ERRORS = describe_errors(NotFoundError, SuggestionAlreadyReviewedError)
 
-SuggestionIdPath = Annotated[UUID, Path(alias="id")]
 
 router = APIRouter(tags=["suggestions"])
 admin_router = create_admin_router()
@@ -63,7 +59,7 @@ def list_suggestions(session: SessionDependency) -> list[SuggestionResponse]:
 
 @admin_router.post("/suggestions/{id}/approve", responses=REVIEW_ERRORS)
 def approve_suggestion(
-    suggestion_id: SuggestionIdPath, body: SpotFields, session: SessionDependency
+    suggestion_id: IdPath, body: SpotFields, session: SessionDependency
 ) -> SpotResponse:
     """Create an active spot from the body. A repeat returns that spot unchanged."""
     return SpotResponse.model_validate(review.approve_suggestion(session, suggestion_id, body))
@@ -72,5 +68,5 @@ def approve_suggestion(
 @admin_router.post(
     "/suggestions/{id}/reject", status_code=status.HTTP_204_NO_CONTENT, responses=REVIEW_ERRORS
 )
-def reject_suggestion(suggestion_id: SuggestionIdPath, session: SessionDependency) -> None:
+def reject_suggestion(suggestion_id: IdPath, session: SessionDependency) -> None:
     review.reject_suggestion(session, suggestion_id)

@@ -40,7 +40,7 @@ def submit_suggestion(
     suggestion = session.get(Suggestion, request.id, with_for_update=True)
     is_new = suggestion is None
     if suggestion is None:
-        check_device_limit(session, device_hash)
+        _check_device_limit(session, device_hash)
         address_limiter.count_event(address_key)
         suggestion = Suggestion(device_hash=device_hash, status=SuggestionStatus.PENDING)
         session.add(suggestion)
@@ -52,7 +52,7 @@ def submit_suggestion(
     return suggestion, is_new
 
 
-def check_device_limit(session: Session, device_hash: str) -> None:
+def _check_device_limit(session: Session, device_hash: str) -> None:
     window_start = datetime.now(UTC) - DEVICE_WINDOW
     creation_times = session.scalars(
         select(Suggestion.created_at).where(

@@ -40,11 +40,11 @@ DETECTIONS_ADAPTER = TypeAdapter(list[Detection])
 TRANSLATION_ADAPTER = TypeAdapter(TranslationResult)
 
 
-def convert_to_app_code(server_code: str) -> str:
+def _convert_to_app_code(server_code: str) -> str:
     return APP_CODES_BY_SERVER_CODE.get(server_code, server_code)
 
 
-def fetch_json(
+def _fetch_json(
     api_url: HttpUrl, path: str, adapter: TypeAdapter[BodyT], body: dict[str, str] | None = None
 ) -> BodyT:
     response_body = fetch_body(
@@ -58,23 +58,23 @@ def fetch_json(
 
 def fetch_server_codes(api_url: HttpUrl) -> dict[str, str]:
     """Map the app's code of each language that the server has loaded to the server's code."""
-    codes = [language.code for language in fetch_json(api_url, "languages", LANGUAGES_ADAPTER)]
+    codes = [language.code for language in _fetch_json(api_url, "languages", LANGUAGES_ADAPTER)]
     # Aliases come first, so that an exact match such as `pt` overwrites `pt-BR`.
     codes.sort(key=lambda code: code not in APP_CODES_BY_SERVER_CODE)
-    return {convert_to_app_code(code): code for code in codes}
+    return {_convert_to_app_code(code): code for code in codes}
 
 
 def detect_language(api_url: HttpUrl, text: str) -> str | None:
     """Return the app's code for the language of `text`, or None if detection is unreliable."""
-    for detection in fetch_json(api_url, "detect", DETECTIONS_ADAPTER, {"q": text}):
+    for detection in _fetch_json(api_url, "detect", DETECTIONS_ADAPTER, {"q": text}):
         # The detector reports some Chinese text as Korean with high confidence.
         is_false_korean = detection.language == "ko" and not HANGUL_SYLLABLE.search(text)
         if detection.confidence >= MIN_DETECTION_CONFIDENCE and not is_false_korean:
-            return convert_to_app_code(detection.language)
+            return _convert_to_app_code(detection.language)
     return None
 
 
 def translate_text(api_url: HttpUrl, text: str, source_code: str, target_code: str) -> str:
     """Translate between two server codes. A blank result is replaced by `text`."""
     body = {"q": text, "source": source_code, "target": target_code, "format": "text"}
-    return fetch_json(api_url, "translate", TRANSLATION_ADAPTER, body).translated_text or text
+    return _fetch_json(api_url, "translate", TRANSLATION_ADAPTER, body).translated_text or text

@@ -37,7 +37,7 @@ class TranslationAttempt:
     error: ProviderError | None = None
 
 
-def is_outage(error: ProviderError) -> bool:
+def _is_outage(error: ProviderError) -> bool:
     """Return False for the statuses by which LibreTranslate refuses one text or language pair."""
     return not (
         isinstance(error, ProviderStatusError)
@@ -45,7 +45,7 @@ def is_outage(error: ProviderError) -> bool:
     )
 
 
-def claim_job(session: Session, report_id: UUID | None) -> TranslationAttempt | None:
+def _claim_job(session: Session, report_id: UUID | None) -> TranslationAttempt | None:
     """Claim a due job by scheduling its retry, which also covers a process that dies mid-job."""
     now = datetime.now(UTC)
     query = (
@@ -69,7 +69,7 @@ def claim_job(session: Session, report_id: UUID | None) -> TranslationAttempt | 
     return TranslationAttempt(report.id, report.note or "", report.note_lang, texts_by_language)
 
 
-def fetch_missing_translations(api_url: HttpUrl, attempt: TranslationAttempt) -> None:
+def _fetch_missing_translations(api_url: HttpUrl, attempt: TranslationAttempt) -> None:
     """Add to `attempt` each missing language that the server has loaded."""
     server_codes = fetch_server_codes(api_url)
     attempt.note_lang = detect_language(api_url, attempt.note) or attempt.note_lang
@@ -82,12 +82,12 @@ def fetch_missing_translations(api_url: HttpUrl, attempt: TranslationAttempt) ->
                 api_url, attempt.note, source_code, server_codes[language]
             )
         except ProviderError as error:
-            if is_outage(error):
+            if _is_outage(error):
                 raise
             attempt.error = error
 
 
-def store_attempt(session: Session, attempt: TranslationAttempt) -> None:
+def _store_attempt(session: Session, attempt: TranslationAttempt) -> None:
     report = session.get(Report, attempt.report_id, with_for_update=True)
     if report is None:
         return
@@ -111,16 +111,16 @@ def run_due_job(
 ) -> bool:
     """Run the job of `report_id`, or any job. Return False if none was due or after an outage."""
     with session_factory.begin() as session:
-        attempt = claim_job(session, report_id)
+        attempt = _claim_job(session, report_id)
     if attempt is None:
         return False
     try:
-        fetch_missing_translations(api_url, attempt)
+        _fetch_missing_translations(api_url, attempt)
     except ProviderError as error:
         attempt.error = error
     with session_factory.begin() as session:
-        store_attempt(session, attempt)
-    return attempt.error is None or not is_outage(attempt.error)
+        _store_attempt(session, attempt)
+    return attempt.error is None or not _is_outage(attempt.error)
 
 
 def retry_translations(session_factory: SessionFactory, settings: Settings) -> None:

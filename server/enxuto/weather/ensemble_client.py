@@ -86,7 +86,7 @@ def parse_ensemble(body: bytes) -> Ensemble:
     if any(parse_end_times(location) != end_times for location in locations):
         raise ProviderError("hourly.time differs between locations")
 
-    members_by_point = [parse_members(location) for location in locations]
+    members_by_point = [_parse_members(location) for location in locations]
     member_count = min(members.shape[1] for members in members_by_point)
     values = np.stack([members[:, :member_count] for members in members_by_point], axis=1)
     return Ensemble(end_times, WeatherVariables(*values))
@@ -100,12 +100,12 @@ def parse_end_times(location: LocationResponse) -> list[datetime]:
     return times
 
 
-def parse_members(location: LocationResponse) -> NDArray[np.float64]:
+def _parse_members(location: LocationResponse) -> NDArray[np.float64]:
     """Return the members that have precipitation, with shape (variables, members, hours)."""
     members = [member for member in group_by_member(location) if np.isfinite(member[0]).any()]
     if not members:
         raise ProviderError("no member has precipitation")
-    values = fill_from_member_mean(np.stack(members, axis=1))
+    values = _fill_from_member_mean(np.stack(members, axis=1))
     for api_variable, variable_values in zip(API_VARIABLES, values, strict=True):
         if np.isnan(variable_values).all():
             raise ProviderError(f"no member has {api_variable}")
@@ -132,6 +132,6 @@ def group_by_member(location: LocationResponse) -> list[NDArray[np.float64]]:
     return list(members.values())
 
 
-def fill_from_member_mean(values: NDArray[np.float64]) -> NDArray[np.float64]:
+def _fill_from_member_mean(values: NDArray[np.float64]) -> NDArray[np.float64]:
     member_mean = np.ma.masked_invalid(values).mean(axis=1, keepdims=True).filled(np.nan)
     return np.where(np.isnan(values), member_mean, values)

@@ -50,15 +50,17 @@ class Source:
 def ingest_weather(session_factory: SessionFactory, settings: Settings) -> None:
     """Poll every provider that is due, and commit. A ProviderError is recorded, not raised."""
     for source in (
-        Source(Provider.STATIONS, settings.ipma_stations_url, ingest_stations),
-        Source(Provider.ENSEMBLE, settings.ensemble_api_url, ingest_ensemble, ENSEMBLE_RETRY_DELAY),
+        Source(Provider.STATIONS, settings.ipma_stations_url, _ingest_stations),
+        Source(
+            Provider.ENSEMBLE, settings.ensemble_api_url, _ingest_ensemble, ENSEMBLE_RETRY_DELAY
+        ),
         Source(Provider.RADAR, settings.ipma_radar_url, ingest_radar),
     ):
         with session_factory() as session:
-            poll_source(session, source, datetime.now(UTC))
+            _poll_source(session, source, datetime.now(UTC))
 
 
-def poll_source(session: Session, source: Source, now: datetime) -> None:
+def _poll_source(session: Session, source: Source, now: datetime) -> None:
     # The claim is committed first, so the retry delay also holds if this process is killed.
     is_due = claim_poll(session, source.provider, now, now + source.retry_delay)
     session.commit()
@@ -69,14 +71,14 @@ def poll_source(session: Session, source: Source, now: datetime) -> None:
     except ProviderError as error:
         logger.warning("Provider %s failed: %s", source.provider, error)
         record_error(session, source.provider, now, str(error))
-        next_poll_at = now + compute_retry_delay(source, error)
+        next_poll_at = now + _compute_retry_delay(source, error)
     else:
         record_success(session, source.provider, now)
     schedule_poll(session, source.provider, next_poll_at)
     session.commit()
 
 
-def compute_retry_delay(source: Source, error: ProviderError) -> timedelta:
+def _compute_retry_delay(source: Source, error: ProviderError) -> timedelta:
     match error:
         case ProviderStatusError(status_code=HTTPStatus.TOO_MANY_REQUESTS):
             return error.retry_after or DEFAULT_RATE_LIMIT_DELAY
@@ -88,8 +90,8 @@ def compute_retry_delay(source: Source, error: ProviderError) -> timedelta:
             return source.retry_delay
 
 
-def ingest_stations(session: Session, base_url: HttpUrl, now: datetime) -> datetime:
-    update_station_list(session, base_url, now)
+def _ingest_stations(session: Session, base_url: HttpUrl, now: datetime) -> datetime:
+    _update_station_list(session, base_url, now)
     station_ids = session.scalars(select(Station.id)).all()
     session.commit()
 
@@ -101,7 +103,7 @@ def ingest_stations(session: Session, base_url: HttpUrl, now: datetime) -> datet
     return max(rain_times) + HOUR + MIN_PUBLICATION_DELAY
 
 
-def update_station_list(session: Session, base_url: HttpUrl, now: datetime) -> None:
+def _update_station_list(session: Session, base_url: HttpUrl, now: datetime) -> None:
     """Fetch the list once a day. If that fails, the stored list stays in use."""
     listed_at = session.scalar(select(func.max(Station.listed_at)))
     if listed_at is not None and now - listed_at < STATION_LIST_INTERVAL:
@@ -114,6 +116,6 @@ def update_station_list(session: Session, base_url: HttpUrl, now: datetime) -> N
         logger.warning("Keeping the stored station list: %s", error)
 
 
-def ingest_ensemble(session: Session, base_url: HttpUrl, now: datetime) -> datetime:
+def _ingest_ensemble(session: Session, base_url: HttpUrl, now: datetime) -> datetime:
     store_ensemble(session, fetch_ensemble(base_url), now)
     return now + ENSEMBLE_INTERVAL

@@ -88,14 +88,14 @@ def parse_observations(
         for station_id in sorted(station_ids):
             entry = entries.get(str(station_id))
             if isinstance(entry, dict):
-                values = {variable: parse_value(entry, variable) for variable in READING_FIELDS}
+                values = {variable: _parse_value(entry, variable) for variable in READING_FIELDS}
                 readings.append(ReadingRecord(station_id, end_time, **values))
     if not readings:
         raise ProviderError("observations.json has no reading for the region's stations")
     return readings
 
 
-def parse_value(entry: dict[str, JsonValue], variable: str) -> float | None:
+def _parse_value(entry: dict[str, JsonValue], variable: str) -> float | None:
     """Return None for an absent or implausible value, which includes IPMA's sentinel -99."""
     field, divisor = READING_FIELDS[variable]
     minimum, maximum = VALID_RANGES[variable]

@@ -9,7 +9,7 @@ from pydantic import HttpUrl
 from dev.__main__ import SCENARIO_RESTART_MINUTES
 from dev.background_server import serve_in_background
 from dev.database import LAUNCH_SPOTS_PATH
-from dev.weather.reset import WEATHER_VARIABLES, delete_demo_weather
+from dev.weather.reset import WEATHER_SETTINGS, delete_demo_weather
 from dev.weather.stand_in import WeatherStandIn
 from enxuto.spots.csv_import import import_spots
 from enxuto.weather.queries import load_ensemble
@@ -26,7 +26,7 @@ def stand_in():
 @pytest.fixture(scope="module")
 def demo_settings(settings, stand_in):
     with serve_in_background(stand_in.router) as origin:
-        urls = {name.lower(): HttpUrl(origin) for name in WEATHER_VARIABLES}
+        urls = {name.lower(): HttpUrl(origin) for name in WEATHER_SETTINGS}
         yield settings.model_copy(update=urls)
 
 
@@ -63,12 +63,12 @@ def test_states_are_still_mixed_when_the_restart_is_due(run_scenario):
     assert_states_are_mixed(run_scenario(NOON, SCENARIO_RESTART_MINUTES))
 
 
-def test_restarted_scenario_leaves_no_trace_of_the_previous_one(run_scenario, session_factory):
+def test_restarted_scenario_keeps_no_data_of_the_previous_one(run_scenario, session_factory):
     expected_estimates = run_scenario(NOON)
-    delete_demo_weather(session_factory, WEATHER_VARIABLES)
+    delete_demo_weather(session_factory, WEATHER_SETTINGS)
     run_scenario(NOON - timedelta(hours=1))
 
-    delete_demo_weather(session_factory, WEATHER_VARIABLES)
+    delete_demo_weather(session_factory, WEATHER_SETTINGS)
 
     assert run_scenario(NOON) == expected_estimates
 

@@ -13,9 +13,9 @@ import pytest
 
 from dev.__main__ import ADMIN_SECRET_PATH, open_listener, prepare_database, set_default_variables
 from dev.database import SERVER_DIRECTORY, drop_database, get_database_url
-from dev.weather.reset import WEATHER_VARIABLES
+from dev.weather.reset import WEATHER_SETTINGS
 
-DEFAULTED_VARIABLES = [*WEATHER_VARIABLES, "TRANSLATION_API_URL", "ADMIN_SECRET"]
+DEFAULTED_VARIABLES = [*WEATHER_SETTINGS, "TRANSLATION_API_URL", "ADMIN_SECRET"]
 
 
 @contextmanager

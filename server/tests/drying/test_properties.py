@@ -14,7 +14,7 @@ HOUR_COUNT = 24
 ROUNDING_TOLERANCE_MM = 1e-12
 
 
-def generate_series(minimum, maximum):
+def build_series_strategy(minimum, maximum):
     return arrays(float, HOUR_COUNT, elements=st.floats(minimum, maximum))
 
 
@@ -24,10 +24,10 @@ RAIN_SERIES = arrays(
 WEATHER = st.builds(
     Weather,
     rain_rate_mm_h=RAIN_SERIES,
-    temperature_c=generate_series(-10, 45),
-    relative_humidity_pct=generate_series(0, 100) | generate_series(90, 100),
-    wind_speed_kmh=generate_series(0, 120),
-    shortwave_w_m2=generate_series(0, 1100) | generate_series(0, 20),
+    temperature_c=build_series_strategy(-10, 45),
+    relative_humidity_pct=build_series_strategy(0, 100) | build_series_strategy(90, 100),
+    wind_speed_kmh=build_series_strategy(0, 120),
+    shortwave_w_m2=build_series_strategy(0, 1100) | build_series_strategy(0, 20),
 )
 SPOTS = st.builds(
     create_spots, st.sampled_from(Surface), st.sampled_from(Cover), st.tuples(st.floats(0.5, 2))
@@ -63,14 +63,14 @@ def test_wetter_start_never_dries_sooner(weather, spots, depth_mm):
     assert_never_drier(simulate_states(weather, spots, depth_mm), simulate_states(weather, spots))
 
 
-@given(WEATHER, SPOTS, generate_series(0, 1))
+@given(WEATHER, SPOTS, build_series_strategy(0, 1))
 def test_less_sun_never_dries_sooner(weather, spots, scale):
     darker = replace(weather, shortwave_w_m2=weather.shortwave_w_m2 * scale)
 
     assert_never_drier(simulate_states(darker, spots), simulate_states(weather, spots))
 
 
-@given(WEATHER, SPOTS, generate_series(0, 1))
+@given(WEATHER, SPOTS, build_series_strategy(0, 1))
 def test_less_wind_never_dries_sooner(weather, spots, scale):
     calmer = replace(weather, wind_speed_kmh=weather.wind_speed_kmh * scale)
 

@@ -202,7 +202,7 @@ def test_hour_before_the_expiry_can_be_wetter_than_the_report(session, spot):
         ({13: ["closed"], 14: []}, False),
     ],
 )
-def test_spot_is_closed_while_its_newest_fresh_report_says_so(
+def test_spot_is_closed_while_its_newest_fresh_report_has_the_closed_tag(
     session, spot, tags_by_hour, expected
 ):
     for hour, tags in tags_by_hour.items():

@@ -99,7 +99,7 @@ def test_report_expires_without_a_model_run(client, session, spot, time_machine)
     assert (estimate["source"], estimate["hourly"][2]["state"]) == ("model", "dry")
 
 
-def test_50_spots_weigh_at_most_20_kb_in_erratic_weather(client, session):
+def test_response_for_50_spots_is_at_most_20_kb_in_erratic_weather(client, session):
     random = np.random.default_rng(1)
     shower_chance = random.random((6, 1, 96)) / 2
     create_ensemble(

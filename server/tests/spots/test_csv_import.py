@@ -22,7 +22,7 @@ from tests.spots.forms import build_spot_form
 
 @pytest.fixture
 def write_rows(tmp_path):
-    def write(*rows, delimiter=","):
+    def write_file(*rows, delimiter=","):
         path = tmp_path / "spots.csv"
         with path.open("w", encoding="utf-8-sig", newline="") as file:
             writer = csv.DictWriter(file, rows[0], delimiter=delimiter)
@@ -30,7 +30,7 @@ def write_rows(tmp_path):
             writer.writerows(rows)
         return path
 
-    return write
+    return write_file
 
 
 @pytest.fixture
@@ -153,7 +153,7 @@ def imported_launch_rows(session):
 # The examples share one database, which is valid because none of them may add a spot.
 @hypothesis_settings(max_examples=20, suppress_health_check=[HealthCheck.function_scoped_fixture])
 @given(
-    row_indexes=st.permutations(range(50)),
+    row_indices=st.permutations(range(50)),
     delimiter=st.sampled_from(",;\t"),
     decimal_separator=st.sampled_from(".,"),
     decimal_count=st.integers(2, 8),
@@ -163,7 +163,7 @@ def test_list_saved_again_by_a_spreadsheet_adds_nothing(
     session,
     write_rows,
     imported_launch_rows,
-    row_indexes,
+    row_indices,
     delimiter,
     decimal_separator,
     decimal_count,
@@ -176,7 +176,7 @@ def test_list_saved_again_by_a_spreadsheet_adds_nothing(
 
     rows = [
         {column: format_cell(column, cell) for column, cell in imported_launch_rows[index].items()}
-        for index in row_indexes
+        for index in row_indices
     ]
 
     result = import_spots(session, write_rows(*rows, delimiter=delimiter))

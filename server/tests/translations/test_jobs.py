@@ -23,11 +23,11 @@ def respond_with_translation(request):
 
 
 def create_selective_failure(field, value):
-    def respond(request):
+    def handle_request(request):
         is_failure = json.loads(request.content)[field] == value
         return httpx.Response(500) if is_failure else respond_with_translation(request)
 
-    return respond
+    return handle_request
 
 
 @pytest.fixture(autouse=True)

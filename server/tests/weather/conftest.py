@@ -30,7 +30,7 @@ def providers(respx_mock, time_machine):
 
 
 @pytest.fixture
-def ingest_after(providers, session_factory, settings, time_machine):
+def run_ingestion_after(providers, session_factory, settings, time_machine):
     """Return a function that runs the ingestion `minutes` after NOW."""
 
     def run_ingestion(minutes):

@@ -54,7 +54,9 @@ def create_radar_overlay(session, time, png=b"png", has_rain=True):
 def create_ensemble(session, first_end_time, member_count=10, hour_count=96, **overrides):
     """Each override is broadcast to (points, members, hours)."""
     shape = (len(ENSEMBLE_POINTS), member_count, hour_count)
-    values = {name: np.broadcast_to(v, shape) for name, v in (DRY_WEATHER | overrides).items()}
+    values = {
+        name: np.broadcast_to(value, shape) for name, value in (DRY_WEATHER | overrides).items()
+    }
     end_times = [first_end_time + index * HOUR for index in range(hour_count)]
     store_ensemble(session, Ensemble(end_times, WeatherVariables(**values)), datetime.now(UTC))
     session.commit()

@@ -30,10 +30,10 @@ def test_success_is_recorded_for_each_weather_provider(session_factory, session,
     ],
 )
 def test_request_is_repeated_only_when_due(
-    providers, ingest_after, route_name, elapsed_minutes, expected_call_count
+    providers, run_ingestion_after, route_name, elapsed_minutes, expected_call_count
 ):
-    ingest_after(minutes=0)
-    ingest_after(minutes=elapsed_minutes)
+    run_ingestion_after(minutes=0)
+    run_ingestion_after(minutes=elapsed_minutes)
 
     assert providers[route_name].call_count == expected_call_count
 
@@ -43,29 +43,29 @@ def test_request_is_repeated_only_when_due(
     [(-99.0, 2.0, 2.0), (1.0, 2.0, 2.0), (1.0, -99.0, 1.0), (-99.0, -99.0, None)],
 )
 def test_reading_keeps_its_latest_valid_value(
-    providers, ingest_after, session, first_mm, second_mm, expected_mm
+    providers, run_ingestion_after, session, first_mm, second_mm, expected_mm
 ):
     providers["stations"].respond(json=build_observations(precAcumulada=first_mm))
-    ingest_after(minutes=0)
+    run_ingestion_after(minutes=0)
     providers["stations"].respond(json=build_observations(precAcumulada=second_mm))
-    ingest_after(minutes=60)
+    run_ingestion_after(minutes=60)
 
     assert session.scalars(select(StationReading.precipitation_mm)).all() == [expected_mm]
 
 
-def test_station_with_a_changed_id_keeps_its_history(providers, ingest_after, session):
-    ingest_after(minutes=0)
+def test_station_with_a_changed_id_keeps_its_history(providers, run_ingestion_after, session):
+    run_ingestion_after(minutes=0)
     providers["station_list"].respond(json=[build_station_feature(77)])
     providers["stations"].respond(json={"2027-07-11T12:00": {"77": build_reading()}})
-    ingest_after(minutes=24 * 60)
+    run_ingestion_after(minutes=24 * 60)
 
     assert set(session.scalars(select(StationReading.station_id))) == {1200535, 77}
 
 
-def test_failed_station_list_does_not_stop_observations(providers, ingest_after, session):
-    ingest_after(minutes=0)
+def test_failed_station_list_does_not_stop_observations(providers, run_ingestion_after, session):
+    run_ingestion_after(minutes=0)
     providers["station_list"].respond(500)
     providers["stations"].respond(json=build_observations("2027-07-11T12:00", precAcumulada=3.0))
-    ingest_after(minutes=24 * 60)
+    run_ingestion_after(minutes=24 * 60)
 
     assert set(session.scalars(select(StationReading.precipitation_mm))) == {1.2, 3.0}

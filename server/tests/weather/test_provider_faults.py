@@ -31,21 +31,23 @@ def list_providers_with_data(session):
 
 @pytest.mark.parametrize("fault", FAULTS)
 @pytest.mark.parametrize("provider", MODELS)
-def test_fault_does_not_stop_the_other_providers(providers, ingest_after, session, provider, fault):
+def test_fault_does_not_stop_the_other_providers(
+    providers, run_ingestion_after, session, provider, fault
+):
     providers[provider].side_effect = FAULTS[fault]
 
-    ingest_after(minutes=0)
+    run_ingestion_after(minutes=0)
 
     assert list_providers_with_data(session) == set(MODELS) - {provider}
 
 
 @pytest.mark.parametrize("fault", FAULTS)
-def test_fault_of_all_providers_keeps_stored_data(providers, ingest_after, session, fault):
-    ingest_after(minutes=0)
+def test_fault_of_all_providers_keeps_stored_data(providers, run_ingestion_after, session, fault):
+    run_ingestion_after(minutes=0)
     for route in providers.routes:
         route.side_effect = FAULTS[fault]
 
-    ingest_after(minutes=24 * 60)
+    run_ingestion_after(minutes=24 * 60)
 
     assert list_providers_with_data(session) == {"stations", "radar", "ensemble"}
 
@@ -60,10 +62,10 @@ def test_fault_of_all_providers_keeps_stored_data(providers, ingest_after, sessi
         ("truncated", "invalid response at []: Invalid JSON"),
     ],
 )
-def test_fault_is_recorded(providers, ingest_after, session, fault, expected_prefix):
+def test_fault_is_recorded(providers, run_ingestion_after, session, fault, expected_prefix):
     providers["ensemble"].side_effect = FAULTS[fault]
 
-    ingest_after(minutes=0)
+    run_ingestion_after(minutes=0)
 
     assert session.get(ProviderStatus, "ensemble").last_error_message.startswith(expected_prefix)
 
@@ -72,11 +74,11 @@ def test_fault_is_recorded(providers, ingest_after, session, fault, expected_pre
     "document", [build_observations("2027-07-10T09:00"), build_observations(precAcumulada=-99.0)]
 )
 def test_observations_without_recent_rain_values_are_an_error(
-    providers, ingest_after, session, document
+    providers, run_ingestion_after, session, document
 ):
     providers["stations"].respond(json=document)
 
-    ingest_after(minutes=0)
+    run_ingestion_after(minutes=0)
 
     assert "no rain value" in session.get(ProviderStatus, "stations").last_error_message
 
@@ -85,46 +87,50 @@ def test_observations_without_recent_rain_values_are_an_error(
     ("fault", "delay_minutes"),
     [("rate limited", 15), ("slow", 90), ("disconnected", 90), ("truncated", 90)],
 )
-def test_ensemble_is_retried_after_a_delay(providers, ingest_after, fault, delay_minutes):
+def test_ensemble_is_retried_after_a_delay(providers, run_ingestion_after, fault, delay_minutes):
     providers["ensemble"].side_effect = FAULTS[fault]
     call_counts = []
 
     for minutes in (0, delay_minutes - 1, delay_minutes):
-        ingest_after(minutes)
+        run_ingestion_after(minutes)
         call_counts.append(providers["ensemble"].call_count)
 
     assert call_counts == [1, 1, 2]
 
 
 @pytest.mark.parametrize("fault", ["down", "bad gateway"])
-def test_uncharged_ensemble_failure_is_retried_on_the_next_run(providers, ingest_after, fault):
+def test_uncharged_ensemble_failure_is_retried_on_the_next_run(
+    providers, run_ingestion_after, fault
+):
     providers["ensemble"].side_effect = FAULTS[fault]
 
-    ingest_after(minutes=0)
-    ingest_after(minutes=5)
+    run_ingestion_after(minutes=0)
+    run_ingestion_after(minutes=5)
 
     assert providers["ensemble"].call_count == 2
 
 
 @pytest.mark.parametrize("provider", MODELS)
-def test_retry_after_header_postpones_the_next_request(providers, ingest_after, provider):
+def test_retry_after_header_postpones_the_next_request(providers, run_ingestion_after, provider):
     providers[provider].respond(429, headers={"Retry-After": "3600"})
 
-    ingest_after(minutes=0)
-    ingest_after(minutes=55)
+    run_ingestion_after(minutes=0)
+    run_ingestion_after(minutes=55)
 
     assert providers[provider].call_count == 1
 
 
-def test_worker_killed_during_an_ensemble_request_does_not_repeat_it(providers, ingest_after):
+def test_worker_killed_during_an_ensemble_request_does_not_repeat_it(
+    providers, run_ingestion_after
+):
     def exit_process(_):
         raise SystemExit
 
     providers["ensemble"].side_effect = exit_process
     with pytest.raises(SystemExit):
-        ingest_after(minutes=0)
+        run_ingestion_after(minutes=0)
     providers.reset()
 
-    ingest_after(minutes=5)
+    run_ingestion_after(minutes=5)
 
     assert providers["ensemble"].call_count == 0

@@ -15,22 +15,22 @@ def list_clock_times(session, model=RadarFrame):
     return [f"{time:%H:%M}" for time in session.scalars(select(model.time).order_by(model.time))]
 
 
-def test_frame_is_stored_as_a_rate_at_its_utc_time(providers, ingest_after, session):
+def test_frame_is_stored_as_a_rate_at_its_utc_time(providers, run_ingestion_after, session):
     providers["radar"].respond(json=build_radar_index("12:00"))
     lisbon_and_setubal = [Position(38.7191, -9.1497), Position(38.5485, -8.8908)]
 
-    ingest_after(minutes=0)
+    run_ingestion_after(minutes=0)
 
     series = load_radar_series(session, lisbon_and_setubal, NOON - timedelta(minutes=5), NOON)
     assert series.rates_mm_h.tolist() == [[6.0, 0.0]]
 
 
-def test_only_missing_frames_are_fetched_newest_first(providers, ingest_after):
-    ingest_after(minutes=0)
+def test_only_missing_frames_are_fetched_newest_first(providers, run_ingestion_after):
+    run_ingestion_after(minutes=0)
     providers.reset()
     providers["radar"].respond(json=build_radar_index("12:20", "12:25", "12:30"))
 
-    ingest_after(minutes=5)
+    run_ingestion_after(minutes=5)
 
     assert [call.request.url.path for call in providers["frame"].calls] == [
         "/por/pcr-2027-07-10T1230.png",
@@ -38,25 +38,25 @@ def test_only_missing_frames_are_fetched_newest_first(providers, ingest_after):
     ]
 
 
-def test_frame_older_than_an_hour_has_no_overlay(providers, ingest_after, session):
+def test_frame_older_than_an_hour_has_no_overlay(providers, run_ingestion_after, session):
     providers["radar"].respond(json=build_radar_index("12:25", "11:35"))
 
-    ingest_after(minutes=0)
+    run_ingestion_after(minutes=0)
 
     assert list_clock_times(session, RadarOverlay) == ["12:25"]
 
 
-def test_future_frame_is_skipped(providers, ingest_after, session):
+def test_future_frame_is_skipped(providers, run_ingestion_after, session):
     providers["radar"].respond(json=build_radar_index("13:25", "12:25"))
 
-    ingest_after(minutes=0)
+    run_ingestion_after(minutes=0)
 
     assert list_clock_times(session) == ["12:25"]
 
 
 @pytest.mark.parametrize(("status_code", "byte_count"), [(404, 0), (200, 500)])
 def test_absent_or_truncated_frame_does_not_stop_older_frames(
-    providers, ingest_after, session, status_code, byte_count
+    providers, run_ingestion_after, session, status_code, byte_count
 ):
     providers["radar"].respond(json=build_radar_index("12:25", "12:20"))
     providers["frame"].side_effect = [
@@ -64,23 +64,25 @@ def test_absent_or_truncated_frame_does_not_stop_older_frames(
         httpx.Response(200, content=build_palette_png()),
     ]
 
-    ingest_after(minutes=0)
+    run_ingestion_after(minutes=0)
 
     assert list_clock_times(session) == ["12:20"]
 
 
-def test_rate_limit_stops_the_backfill_and_keeps_newer_frames(providers, ingest_after, session):
+def test_rate_limit_stops_the_backfill_and_keeps_newer_frames(
+    providers, run_ingestion_after, session
+):
     providers["radar"].respond(json=build_radar_index("12:25", "12:20", "12:15"))
     providers["frame"].side_effect = [
         httpx.Response(status_code, content=build_palette_png()) for status_code in (200, 429, 200)
     ]
 
-    ingest_after(minutes=0)
+    run_ingestion_after(minutes=0)
 
     assert list_clock_times(session) == ["12:25"]
 
 
-def test_slow_backfill_stops_after_a_minute(providers, ingest_after, session, time_machine):
+def test_slow_backfill_stops_after_a_minute(providers, run_ingestion_after, session, time_machine):
     def respond_slowly(_):
         time_machine.shift(timedelta(seconds=19))
         return httpx.Response(200, content=build_palette_png())
@@ -88,14 +90,14 @@ def test_slow_backfill_stops_after_a_minute(providers, ingest_after, session, ti
     providers["radar"].respond(json=build_radar_index("12:25", "12:20", "12:15", "12:10", "12:05"))
     providers["frame"].side_effect = respond_slowly
 
-    ingest_after(minutes=0)
+    run_ingestion_after(minutes=0)
 
     assert list_clock_times(session) == ["12:10", "12:15", "12:20", "12:25"]
 
 
-def test_index_with_only_null_paths_is_an_error(providers, ingest_after, session):
+def test_index_with_only_null_paths_is_an_error(providers, run_ingestion_after, session):
     providers["radar"].respond(json={"Portugal": [{"date": "2027-07-10 12:25", "path": None}]})
 
-    ingest_after(minutes=0)
+    run_ingestion_after(minutes=0)
 
     assert "no frame within" in session.get(ProviderStatus, "radar").last_error_message
