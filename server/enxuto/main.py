@@ -9,14 +9,14 @@ from pydantic.alias_generators import to_camel
 from enxuto import health
 from enxuto.admin import routes as admin_routes
 from enxuto.admin.guard import create_admin_failure_limiter
-from enxuto.database import connect_to_database
+from enxuto.database import SessionFactory, connect_to_database
 from enxuto.errors import InvalidRequestError, describe_errors, register_error_handlers
 from enxuto.estimates import routes as estimate_routes
 from enxuto.guards.access_log import install_access_log_filter
 from enxuto.guards.body_limit import BodyLimitMiddleware
 from enxuto.guards.cache_control import DefaultCacheControlMiddleware
 from enxuto.guards.concurrency import create_concurrency_limit
-from enxuto.guards.rate_limit import WriteRateLimitMiddleware
+from enxuto.guards.rate_limit import WriteRateLimitMiddleware, create_write_limiter
 from enxuto.photos import routes as photo_routes
 from enxuto.radar import routes as radar_routes
 from enxuto.reports import admin_routes as report_admin_routes
@@ -55,15 +55,13 @@ def _get_operation_id(route: APIRoute) -> str:
 
 
 def build_api() -> FastAPI:
-    """Assemble routes and middleware. The caller sets `settings` and `session_factory` in state."""
+    """Assemble routes and middleware. Call `initialise_state` before the first request."""
     app = FastAPI(
         title="Enxuto API",
         version="1.0.0",
         generate_unique_id_function=_get_operation_id,
         responses=describe_errors(InvalidRequestError),
     )
-    app.state.admin_failure_limiter = create_admin_failure_limiter()
-    app.state.suggestion_limiter = create_suggestion_limiter()
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/reports": MAX_REPORT_BODY_BYTES})
     app.add_middleware(WriteRateLimitMiddleware)
@@ -75,6 +73,14 @@ def build_api() -> FastAPI:
     return app
 
 
+def initialise_state(app: FastAPI, settings: Settings, session_factory: SessionFactory) -> None:
+    app.state.settings = settings
+    app.state.session_factory = session_factory
+    app.state.write_limiter = create_write_limiter()
+    app.state.suggestion_limiter = create_suggestion_limiter()
+    app.state.admin_failure_limiter = create_admin_failure_limiter()
+
+
 def create_app() -> FastAPI:
     try:
         settings = load_settings(Settings)
@@ -84,6 +90,5 @@ def create_app() -> FastAPI:
         raise SystemExit(STARTUP_FAILURE_STATUS) from None
     install_access_log_filter()
     app = build_api()
-    app.state.settings = settings
-    app.state.session_factory = session_factory
+    initialise_state(app, settings, session_factory)
     return app

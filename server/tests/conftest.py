@@ -4,15 +4,17 @@ from pathlib import Path
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
+from sqlalchemy import text
 
 from dev.database import (
+    connect_to_maintenance_database,
     create_database_if_missing,
     drop_database,
     get_database_url,
     migrate_database,
 )
 from enxuto.database import Base, create_database_engine, create_session_factory
-from enxuto.main import build_api
+from enxuto.main import build_api, initialise_state
 from enxuto.settings import Settings
 
 TEST_DATABASE_NAME = f"enxuto_test_{os.getpid()}"
@@ -38,6 +40,10 @@ def settings():
 @pytest.fixture(scope="session")
 def engine(settings):
     create_database_if_missing(TEST_DATABASE_NAME)
+    with connect_to_maintenance_database() as connection:
+        connection.execute(
+            text(f"ALTER DATABASE {TEST_DATABASE_NAME} SET synchronous_commit = off")
+        )
     engine = create_database_engine(settings.database_url)
     migrate_database(engine)
     yield engine
@@ -60,12 +66,16 @@ def session(session_factory):
         yield session
 
 
+@pytest.fixture(scope="session")
+def shared_app():
+    """FastAPI compiles an app's routes on first use, which takes longer than most tests."""
+    return build_api()
+
+
 @pytest.fixture
-def app(settings, session_factory):
-    app = build_api()
-    app.state.settings = settings
-    app.state.session_factory = session_factory
-    return app
+def app(shared_app, settings, session_factory):
+    initialise_state(shared_app, settings, session_factory)
+    return shared_app
 
 
 @pytest.fixture

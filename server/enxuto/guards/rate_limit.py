@@ -66,6 +66,10 @@ class RateLimiter:
             self._buckets.popitem(last=False)
 
 
+def create_write_limiter() -> RateLimiter:
+    return RateLimiter(MAX_WRITES_PER_ADDRESS, WRITE_WINDOW)
+
+
 def _is_public_write(scope: Scope) -> bool:
     return (
         scope["type"] == "http"
@@ -79,12 +83,12 @@ class WriteRateLimitMiddleware:
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
-        self.rate_limiter = RateLimiter(MAX_WRITES_PER_ADDRESS, WRITE_WINDOW)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if _is_public_write(scope):
+            write_limiter: RateLimiter = scope["app"].state.write_limiter
             try:
-                self.rate_limiter.count_event(get_address_key(scope))
+                write_limiter.count_event(get_address_key(scope))
             except RateLimitedError as error:
                 return await render_api_error(error)(scope, receive, send)
         await self.app(scope, receive, send)

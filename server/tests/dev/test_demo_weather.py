@@ -2,6 +2,7 @@
 
 from collections import Counter
 from datetime import UTC, datetime, timedelta
+from functools import cache
 
 import pytest
 from pydantic import HttpUrl
@@ -9,12 +10,15 @@ from pydantic import HttpUrl
 from dev.__main__ import SCENARIO_RESTART_MINUTES
 from dev.background_server import serve_in_background
 from dev.database import LAUNCH_SPOTS_PATH
+from dev.weather.radar import list_frames, render_frame
 from dev.weather.reset import WEATHER_SETTINGS, delete_demo_weather
 from dev.weather.stand_in import WeatherStandIn
+from enxuto.radar.decoding import decode_frame, extract_rates
+from enxuto.radar.grid import GRID_WINDOW
 from enxuto.spots.csv_import import import_spots
 from enxuto.weather.queries import load_ensemble
 from enxuto.worker import run_refresh_job
-from tests.weather.factories import create_ensemble
+from tests.weather.factories import create_ensemble, create_radar_frame
 from tests.weather.responses import NOON
 
 
@@ -45,6 +49,19 @@ def run_scenario(stand_in, demo_settings, session_factory, session, client, time
     return compute_estimates
 
 
+@cache
+def compute_radar_rates(time_since_start):
+    return extract_rates(decode_frame(render_frame(time_since_start)), GRID_WINDOW)
+
+
+def store_initial_frames(session, start_time):
+    """Store the published frames, which are equal for all start times and slow to ingest."""
+    file_names = list_frames(start_time)
+    for time, file_name in file_names.items():
+        if file_name:
+            create_radar_frame(session, time, compute_radar_rates(time - max(file_names)))
+
+
 def assert_states_are_mixed(estimates):
     counts = Counter(estimate["state"] for estimate in estimates)
     assert set(counts) == {"dry", "damp", "puddles", "soaked"}
@@ -53,8 +70,9 @@ def assert_states_are_mixed(estimates):
 
 
 @pytest.mark.parametrize("hour", range(24))
-def test_states_are_mixed_at_any_start_time(run_scenario, hour):
+def test_states_are_mixed_at_any_start_time(run_scenario, session, hour):
     start_time = datetime(2027, 7, 10, hour, minute=hour * 17 % 60, tzinfo=UTC)
+    store_initial_frames(session, start_time)
 
     assert_states_are_mixed(run_scenario(start_time))
 

@@ -158,10 +158,16 @@ class TestDeviceAtItsLimit:
         assert post_suggestion(client, "other").status_code == 201
 
 
-def test_address_limit_applies_across_device_hashes_of_one_address(app, client):
+def test_address_limit_applies_across_device_hashes(client):
     status_codes = [post_suggestion(client).status_code for _ in range(61)]
 
     assert status_codes == [201] * 60 + [429]
+
+
+def test_address_limit_does_not_affect_another_address(app, client):
+    for _ in range(60):
+        post_suggestion(client)
+
     assert post_suggestion(TestClient(app, client=("192.0.2.7", 1))).status_code == 201
 
 
