@@ -62,17 +62,17 @@ def _build_response(
     current: CurrentState, sources: WeatherSources, hourly: list[HourlyForecast], member_count: int
 ) -> EstimateResponse:
     dry_windows = find_dry_windows(hourly)
-    reported = current.reported
+    reported, winner = current.reported, current.winning_report
     return EstimateResponse(
         spot_id=current.spot.id,
         computed_at=sources.now,
         state=current.state,
-        source=StateSource.REPORT if reported else StateSource.MODEL,
+        source=StateSource.REPORT if winner else StateSource.MODEL,
         dry_at=dry_windows[0].start if dry_windows else None,
         dry_windows=dry_windows,
         hourly=hourly,
         member_count=member_count,
-        reported_at=reported.report.observed_at if reported else None,
+        reported_at=winner.report.observed_at if winner else None,
         report_expires_at=reported.expires_at if reported else None,
         is_reported_closed=reported.is_closed if reported else False,
         last_rain=current.last_rain,

@@ -28,9 +28,19 @@ class CurrentState:
     last_rain: LastRain | None
     reported: ReportedState | None = None
 
+    @property
+    def winning_report(self) -> ReportedState | None:
+        return None if self.reported is None or self.reported.is_superseded else self.reported
+
     def apply_report(self, reported: ReportedState) -> Self:
-        state = SpotState(reported.report.state)
-        return replace(self, state=state, surface_state=reported.surface_state, reported=reported)
+        state, surface_state = SpotState(reported.report.state), reported.surface_state
+        if reported.is_superseded:
+            # The reported water remains. Otherwise a shower would turn puddles into damp ground.
+            depth_mm = np.maximum(self.surface_state.water_depth_mm, surface_state.water_depth_mm)
+            surface_state = replace(self.surface_state, water_depth_mm=depth_mm)
+            is_known = self.state != SpotState.UNKNOWN
+            state = SPOT_STATES[surface_state.compute_state_indices()] if is_known else self.state
+        return replace(self, state=state, surface_state=surface_state, reported=reported)
 
 
 def compute_modelled_states(

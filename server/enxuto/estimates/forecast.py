@@ -80,7 +80,7 @@ def _simulate_members(
 
 def _get_minimum_index(current: CurrentState, hour: datetime) -> int:
     """Return the driest state index allowed at `hour`: that of the report, until it expires."""
-    is_reported = current.reported is not None and hour < current.reported.expires_at
+    is_reported = current.winning_report is not None and hour < current.winning_report.expires_at
     return SPOT_STATES.index(current.state) if is_reported else DRY_INDEX
 
 

@@ -8,7 +8,7 @@ from enxuto.database import Base
 
 
 class Estimate(Base):
-    """A spot's serialised `EstimateResponse`, without reports and with its winning report.
+    """A spot's serialised `EstimateResponse`, without reports and with its fresh ones.
 
     Storing both lets a report stop applying at `report_expires_at` without a model run.
     """

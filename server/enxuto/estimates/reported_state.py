@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -27,6 +27,7 @@ class ReportedState:
     # The model's state now, replayed from the report's reset.
     surface_state: SurfaceState
     is_closed: bool
+    is_superseded: bool
 
     @property
     def expires_at(self) -> datetime:
@@ -39,23 +40,29 @@ def resolve_reports(
     """Return the reported states by spot id. `fresh_reports` is ordered newest first."""
     if not fresh_reports:
         return {}
-    states_by_report = _replay_reports(spots, fresh_reports, history, now)
-    reports_by_spot_id = defaultdict(list)
-    for report in states_by_report:
-        reports_by_spot_id[report.spot_id].append(report)
+    candidates_by_spot_id = defaultdict(list)
+    for candidate in _replay_reports(spots, fresh_reports, history, now):
+        candidates_by_spot_id[candidate.report.spot_id].append(candidate)
+    return {
+        spot_id: _select_candidate(candidates)
+        for spot_id, candidates in candidates_by_spot_id.items()
+    }
 
-    reported_states = {}
-    for spot_id, reports in reports_by_spot_id.items():
-        winner = select_winning_report(reports)
-        is_closed = ReportTag.CLOSED in [*winner.tags, *reports[0].tags]
-        reported_states[spot_id] = ReportedState(winner, states_by_report[winner], is_closed)
-    return reported_states
+
+def _select_candidate(newest_first: Sequence[ReportedState]) -> ReportedState:
+    """Return the state of the winning report, or of the newest one if rain superseded all."""
+    newest = newest_first[0]
+    states_by_report = {state.report: state for state in newest_first if not state.is_superseded}
+    if not states_by_report:
+        return newest
+    winner = states_by_report[select_winning_report(list(states_by_report))]
+    return replace(winner, is_closed=winner.is_closed or newest.is_closed)
 
 
 def _replay_reports(
     spots: Sequence[Spot], reports: Sequence[Report], history: WeatherHistory, now: datetime
-) -> dict[Report, SurfaceState]:
-    """Return the current state that each report implies, omitting those superseded by rain."""
+) -> list[ReportedState]:
+    """Return the current state that each of `reports` implies, in order."""
     indices_by_spot_id = {spot.id: index for index, spot in enumerate(spots)}
     spot_indices = np.array([indices_by_spot_id[report.spot_id] for report in reports])
     parameters = build_spot_parameters([spots[index] for index in spot_indices])
@@ -74,7 +81,12 @@ def _replay_reports(
     states = replay_history(history, spot_indices, parameters, reset_state, offsets, end_offsets)
     rain_mm = np.diff(history.sum_rain_mm(spot_indices, offsets, end_offsets), axis=0, prepend=0)
     is_superseded = ((rain_mm > 0) & (states.compute_state_indices() > state_indices)).any(axis=0)
-    return {
-        reports[index]: select_surface_state(states, -1, index)
-        for index in np.flatnonzero(~is_superseded).tolist()
-    }
+    return [
+        ReportedState(
+            report=report,
+            surface_state=select_surface_state(states, -1, index),
+            is_closed=ReportTag.CLOSED in report.tags,
+            is_superseded=bool(is_superseded[index]),
+        )
+        for index, report in enumerate(reports)
+    ]

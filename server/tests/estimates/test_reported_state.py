@@ -10,6 +10,7 @@ from tests.estimates.factories import (
     compute_estimate,
     create_radar_frames,
     create_station_history,
+    find_estimate,
     get_time,
 )
 from tests.factories import create_report, create_spot
@@ -84,6 +85,38 @@ def test_superseded_report_does_not_return_when_the_ground_dries(session, spot):
     create_station_history(session, rain_by_hour={13: 6.0}, **SUNNY_WEATHER)
 
     assert compute_state_and_source(session, spot) == ("dry", "model")
+
+
+@pytest.fixture
+def spot_after_a_shower(session, spot):
+    """A spot that received 1.7 mm of rain from 14:00 to 14:10."""
+    create_station_history(session, **HUMID_WEATHER)
+    create_radar_frames(session, get_time(14), get_time(14, 10), 10.0)
+    create_radar_frames(session, get_time(14, 10), get_time(14, 20), 0.0)
+    return spot
+
+
+def test_shower_does_not_remove_the_puddles_of_a_superseded_report(session, spot_after_a_shower):
+    create_report(session, spot_after_a_shower, state="puddles", observed_at=get_time(14))
+
+    assert compute_state_and_source(session, spot_after_a_shower) == ("puddles", "model")
+
+
+def test_superseded_report_has_no_effect_after_expiry(session, spot_after_a_shower, time_machine):
+    create_report(session, spot_after_a_shower, state="puddles", observed_at=get_time(14))
+    compute_estimate(session, spot_after_a_shower)
+
+    time_machine.move_to(get_time(16))
+
+    assert find_estimate(session, spot_after_a_shower.id).state == "damp"
+
+
+def test_shower_does_not_reopen_a_spot_reported_closed(session, spot_after_a_shower):
+    create_report(session, spot_after_a_shower, tags=["closed"], observed_at=get_time(14))
+
+    estimate = compute_estimate(session, spot_after_a_shower)
+
+    assert (estimate.is_reported_closed, estimate.report_expires_at) == (True, get_time(16))
 
 
 def test_rain_that_leaves_the_model_no_wetter_does_not_supersede_the_report(session, spot):
