@@ -80,13 +80,13 @@ def _replay_reports(
     end_offsets = np.maximum([[history.get_offset(time)] for time in checkpoints], offsets)
     states = replay_history(history, spot_indices, parameters, reset_state, offsets, end_offsets)
     rain_mm = np.diff(history.sum_rain_mm(spot_indices, offsets, end_offsets), axis=0, prepend=0)
-    is_superseded = ((rain_mm > 0) & (states.compute_state_indices() > state_indices)).any(axis=0)
+    is_wetter_from_rain = (rain_mm > 0) & (states.compute_state_indices() > state_indices)
     return [
         ReportedState(
             report=report,
             surface_state=select_surface_state(states, -1, index),
             is_closed=ReportTag.CLOSED in report.tags,
-            is_superseded=bool(is_superseded[index]),
+            is_superseded=bool(is_wetter_from_rain[:, index].any()),
         )
         for index, report in enumerate(reports)
     ]
