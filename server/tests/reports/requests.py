@@ -28,3 +28,7 @@ def list_reports(client, spot, **params):
 
 def post_flag(client, report_id, device_hash="device-1"):
     return client.post(f"/reports/{report_id}/flags", headers={"X-Device-Hash": device_hash})
+
+
+def get_translated_notes(client, spot, lang="pt"):
+    return {item["note"]: item["translatedNote"] for item in list_reports(client, spot, lang=lang)}
