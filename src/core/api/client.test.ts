@@ -1,4 +1,9 @@
-import { createErrorResponse, failWithNetworkError, installFakeApi } from '@test/fakeApi';
+import {
+  createErrorResponse,
+  createPendingPromise,
+  failWithNetworkError,
+  installFakeApi,
+} from '@test/fakeApi';
 
 import { apiClient, unwrapResponse } from './client';
 
@@ -22,4 +27,16 @@ test.each([
   ["a captive portal's login page", () => new Response('<html>')],
 ])('%s is a network error', async (_, handleRequest) => {
   await expect(requestSpots(handleRequest)).rejects.toMatchObject({ code: 'network_error' });
+});
+
+test('a timeout during a body that never finishes is a network error', async () => {
+  const timeoutController = new AbortController();
+  jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeoutController.signal);
+  const response = Object.assign(Response.json([]), { text: createPendingPromise });
+  const request = requestSpots(() => response);
+  await jest.advanceTimersByTimeAsync(0);
+
+  timeoutController.abort();
+
+  await expect(request).rejects.toMatchObject({ code: 'network_error' });
 });

@@ -8,9 +8,33 @@ import type { Schemas } from './types';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
+/** On Android, expo/fetch never settles a body read whose connection fails or is aborted. */
+function rejectBodyReadsOnAbort(response: Response, signal: AbortSignal): Response {
+  function wrapBodyRead<Body>(readBody: () => Promise<Body>): () => Promise<Body> {
+    return () =>
+      new Promise((resolve, reject) => {
+        const rejectRead = () => reject(new Error('Reading the response body was aborted'));
+        if (signal.aborted) {
+          rejectRead();
+        }
+        signal.addEventListener('abort', rejectRead);
+        readBody.call(response).then(resolve, reject);
+      });
+  }
+
+  return Object.assign(response, {
+    arrayBuffer: wrapBodyRead(response.arrayBuffer),
+    json: wrapBodyRead(response.json),
+    text: wrapBodyRead(response.text),
+  });
+}
+
 /** Pass the result as a request's `fetch` option to override the default timeout. */
 export function createTimeoutFetch(timeoutMs: number): (request: Request) => Promise<Response> {
-  return (request) => fetch(request, { signal: AbortSignal.timeout(timeoutMs) });
+  return async (request) => {
+    const signal = AbortSignal.timeout(timeoutMs);
+    return rejectBodyReadsOnAbort(await fetch(request, { signal }), signal);
+  };
 }
 
 export const apiClient = createClient<paths>({
