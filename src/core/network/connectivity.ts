@@ -19,6 +19,10 @@ export function startConnectivityTracking(): () => void {
   });
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     focusManager.setFocused(status === 'active');
+    if (status === 'active') {
+      // iOS sends no event for a network change that happened in the background.
+      void NetInfo.refresh();
+    }
   });
   return () => {
     unsubscribeFromNetInfo();
