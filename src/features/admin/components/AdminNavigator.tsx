@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
 
+import { stackScreenOptions } from '@/shared/navigation';
+
 import { UnlockScreen } from './UnlockScreen';
 import { useAdminSessionStatus } from '../session';
 
@@ -12,5 +14,5 @@ export function AdminNavigator() {
   if (status !== 'unlocked') {
     return <UnlockScreen isSecretRevoked={status === 'revoked'} />;
   }
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={stackScreenOptions} />;
 }

@@ -6,6 +6,7 @@ import { useAlertRescheduling } from '@/features/alerts/hooks/useAlertRescheduli
 import { usePositionRefresh } from '@/features/location/hooks/usePositionRefresh';
 import { useReportQueueSync } from '@/features/reports/hooks/useReportQueueSync';
 import { useWidgetSync } from '@/features/widgets/hooks/useWidgetSync';
+import { stackScreenOptions } from '@/shared/navigation';
 
 /** The root stack, and the hooks that run for as long as the app is open. */
 export function RootNavigator() {
@@ -17,7 +18,7 @@ export function RootNavigator() {
   return (
     <>
       <StatusBar style="light" />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={stackScreenOptions} />
       <MessageBanner />
     </>
   );
