@@ -45,6 +45,10 @@ function writeResources(config, fontPath) {
 
 /** Adds the WidgetKit extension in targets/widgets, with its translations and headline font. */
 module.exports = function withIosWidgets(config, { fontPath }) {
+  // Without a team, the library warns on every Expo command, and withRequiredSettings fails a build.
+  if (!config.ios.appleTeamId) {
+    return config;
+  }
   config = withDangerousMod(config, ['ios', (modConfig) => writeResources(modConfig, fontPath)]);
   return withPlugins(config, ['@bacons/apple-targets']);
 };

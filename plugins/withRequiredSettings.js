@@ -14,7 +14,7 @@ function createSettingsCheck(variableNames) {
 module.exports = function withRequiredSettings(config) {
   config = withInfoPlist(
     config,
-    createSettingsCheck(['EXPO_PUBLIC_API_URL', 'GOOGLE_MAPS_IOS_API_KEY']),
+    createSettingsCheck(['EXPO_PUBLIC_API_URL', 'GOOGLE_MAPS_IOS_API_KEY', 'APPLE_TEAM_ID']),
   );
   return withAndroidManifest(
     config,
