@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from uuid import UUID
 
 from fastapi import APIRouter, Response
@@ -30,12 +30,10 @@ def _create_jpeg_response(
     if row is None:
         raise NotFoundError(f"photo {photo_id} does not exist", field="id")
     expires_at, jpeg = row
-    time_to_expiry = expires_at - datetime.now(UTC)
-    if jpeg is None or time_to_expiry <= timedelta(0):
+    if jpeg is None or expires_at <= datetime.now(UTC):
         raise PhotoExpiredError(f"photo {photo_id} has expired", field="id")
-    # `private` keeps a photo that the curator deletes out of shared caches.
-    cache_control = f"private, max-age={int(time_to_expiry.total_seconds())}, must-revalidate"
-    return Response(jpeg, media_type=JPEG_MEDIA_TYPE, headers={"Cache-Control": cache_control})
+    # With `max-age`, a phone's HTTP cache would keep the stale file on disk after the expiry.
+    return Response(jpeg, media_type=JPEG_MEDIA_TYPE, headers={"Cache-Control": "no-store"})
 
 
 @router.get("/photos/{id}")

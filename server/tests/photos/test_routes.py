@@ -54,14 +54,14 @@ def test_photo_expires_24_hours_after_upload(upload_photos):
 
 
 @each_url_field
-def test_cache_lifetime_ends_at_expiry(client, upload_photos, time_machine, url_field):
+def test_photo_is_served_with_no_store_until_expiry(client, upload_photos, time_machine, url_field):
     [photo] = upload_photos(create_jpeg())
     time_machine.shift(timedelta(hours=23, minutes=59))
 
     headers = client.get(photo[url_field]).headers
 
     assert headers["Content-Type"] == "image/jpeg"
-    assert headers["Cache-Control"] == "private, max-age=60, must-revalidate"
+    assert headers["Cache-Control"] == "no-store"
 
 
 @each_url_field
