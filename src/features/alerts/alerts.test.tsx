@@ -1,6 +1,6 @@
 import { registerTaskAsync } from 'expo-background-task';
 import { requestPermissionsAsync } from 'expo-notifications';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { defineTask } from 'expo-task-manager';
 
 import { useAlertsStore } from '@/core/storage/stores/alertsStore';
@@ -10,7 +10,7 @@ import { createTestAdapters } from '@test/createTestAdapters';
 import { createEstimate, MINUTE_MS, NOW } from '@test/factories';
 import { failWithNetworkError, installFakeApi } from '@test/fakeApi';
 import { notificationCenter } from '@test/fakeNotifications';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 
 const NOON = Date.parse('2027-07-10T12:00+01:00');
 const dryAtNoon = {
@@ -20,11 +20,6 @@ const dryAtOne = { 'GET /estimates': [createEstimate({ states: ['damp', 'damp', 
 const notification = {
   request: { identifier: 'monsanto', content: { title: 'Dry in Monsanto', body: 'Go.' } },
 };
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function renderWithAlert(url) {
   useAlertsStore.setState({ alerts: [{ spotId: 'monsanto', notifyAt: NOON }] });

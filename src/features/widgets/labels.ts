@@ -68,12 +68,15 @@ function buildDayTemplates(day: Day, localizer: Localizer): Record<DayPhrase, Te
     today: SHORT,
     tomorrow: t('widgets.labels.hourTomorrow', { time: SHORT }),
   };
-  const hour = relativeHours[day] ?? `${SHORT} ${formatWeekday(timestamp)}`;
+  const hour =
+    relativeHours[day] ??
+    t('widgets.labels.hourOnWeekday', { time: SHORT, weekday: formatWeekday(timestamp) });
+  const approximateHour = t('widgets.labels.approximateTime', { time: hour });
 
   return {
-    time: [isToday ? hour : `~${hour}`],
-    dryAt: [dryTime, `~${hour}`],
-    dryAtShort: isToday ? [dryTime, `~${hour}`] : [`~${hour}`],
+    time: [isToday ? hour : approximateHour],
+    dryAt: [dryTime, approximateHour],
+    dryAtShort: isToday ? [dryTime, approximateHour] : [approximateHour],
     dryUntil: [t('estimates.until', { time }), t('estimates.until', { time: hour })],
     rainAt: [t(isToday ? 'widgets.labels.rainToday' : 'widgets.labels.rainLater', { time: hour })],
     updatedAt: [t('widgets.labels.updated', { time }), time],

@@ -483,6 +483,8 @@ export const ar: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} غدًا',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: 'نحو %{time}',
       dryBy: 'يجف بحلول',
       dryUntil: 'جاف حتى',
       noForecast: 'لا توقعات',

@@ -465,6 +465,8 @@ export const ca: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} demà',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Sec a les',
       dryUntil: 'Sec fins a les',
       noForecast: 'Sense previsió',

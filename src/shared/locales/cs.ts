@@ -459,6 +459,8 @@ export const cs: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} zítra',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Uschne do',
       dryUntil: 'Sucho do',
       noForecast: 'Bez předpovědi',

@@ -452,6 +452,8 @@ export const da: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} i mrg.',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Tørt kl.',
       dryUntil: 'Tørt indtil',
       noForecast: 'Ingen prognose',

@@ -457,6 +457,8 @@ export const de: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} morgen',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Trocken ab',
       dryUntil: 'Trocken bis',
       noForecast: 'Keine Prognose',

@@ -458,6 +458,8 @@ export const el: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} αύριο',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Στεγνώνει στις',
       dryUntil: 'Στεγνό έως τις',
       noForecast: 'Χωρίς πρόγνωση',

@@ -449,6 +449,8 @@ export const en = {
     // These appear on the widgets, where a line holds about 18 characters.
     labels: {
       hourTomorrow: '%{time} tmrw',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       // The next two are captions above a large clock time.
       dryBy: 'Dry by',
       dryUntil: 'Dry until',

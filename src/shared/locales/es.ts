@@ -465,6 +465,8 @@ export const es: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} mañana',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Seco a las',
       dryUntil: 'Seco hasta las',
       noForecast: 'Sin previsión',

@@ -451,6 +451,8 @@ export const fi: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} huom.',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Kuiva klo',
       dryUntil: 'Kastuu klo',
       noForecast: 'Ei ennustetta',

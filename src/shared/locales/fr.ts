@@ -465,6 +465,8 @@ export const fr: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} demain',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Sec d’ici',
       dryUntil: 'Sec jusqu’à',
       noForecast: 'Pas de prévisions',

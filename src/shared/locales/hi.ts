@@ -446,6 +446,8 @@ export const hi: Translations = {
     },
     labels: {
       hourTomorrow: 'कल %{time}',
+      hourOnWeekday: '%{weekday} %{time}',
+      approximateTime: '~%{time}',
       dryBy: 'सूखने का समय',
       dryUntil: 'इस समय तक सूखा',
       noForecast: 'पूर्वानुमान नहीं',

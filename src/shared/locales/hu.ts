@@ -454,6 +454,8 @@ export const hu: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} holnap',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Felszárad',
       dryUntil: 'Száraz eddig:',
       noForecast: 'Nincs előrejelzés',

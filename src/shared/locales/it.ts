@@ -461,6 +461,8 @@ export const it: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} domani',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Asciutto alle',
       dryUntil: 'Asciutto fino alle',
       noForecast: 'Nessuna previsione',

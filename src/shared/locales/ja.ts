@@ -440,6 +440,8 @@ export const ja: Translations = {
     },
     labels: {
       hourTomorrow: '明日%{time}',
+      hourOnWeekday: '(%{weekday}) %{time}',
+      approximateTime: '%{time}頃',
       dryBy: '乾く時刻',
       dryUntil: 'ドライ終了',
       noForecast: '予報なし',

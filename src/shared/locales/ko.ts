@@ -439,6 +439,8 @@ export const ko: Translations = {
     },
     labels: {
       hourTomorrow: '내일 %{time}',
+      hourOnWeekday: '(%{weekday}) %{time}',
+      approximateTime: '%{time}쯤',
       dryBy: '마르는 시각',
       dryUntil: '다시 젖는 시각',
       noForecast: '예보 없음',

@@ -1,3 +1,5 @@
+import { languageValues } from '@/core/api/generated/schema';
+
 import { en } from './en';
 
 import { LANGUAGES, locales } from '.';
@@ -20,6 +22,10 @@ function getPlaceholders(value) {
 }
 
 const englishEntries = flattenTranslations(en);
+
+test('the app has the languages that the server translates notes into', () => {
+  expect(LANGUAGES).toEqual(languageValues);
+});
 
 describe.each(LANGUAGES)('%s', (language) => {
   const { translations, pluralizer, intlLocale, script } = locales[language];

@@ -452,6 +452,8 @@ export const nb: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} i mrg.',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Tørt innen',
       dryUntil: 'Tørt frem til',
       noForecast: 'Ingen prognose',

@@ -453,6 +453,8 @@ export const nl: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} morgen',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Droog om',
       dryUntil: 'Droog tot',
       noForecast: 'Geen verwachting',

@@ -471,6 +471,8 @@ export const pl: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} jutro',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Wyschnie do',
       dryUntil: 'Sucho do',
       noForecast: 'Brak prognozy',

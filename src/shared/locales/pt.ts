@@ -454,6 +454,8 @@ export const pt: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} amanhã',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Seco às',
       dryUntil: 'Seco até às',
       noForecast: 'Sem previsão',

@@ -462,6 +462,8 @@ export const ro: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} mâine',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Uscat de la',
       dryUntil: 'Uscat până la',
       noForecast: 'Fără prognoză',

@@ -468,6 +468,8 @@ export const ru: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} завт.',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Высохнет к',
       dryUntil: 'Сухо до',
       noForecast: 'Нет прогноза',

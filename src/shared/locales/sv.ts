@@ -453,6 +453,8 @@ export const sv: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} imorgon',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Torrt från',
       dryUntil: 'Torrt till',
       noForecast: 'Ingen prognos',

@@ -451,6 +451,8 @@ export const tr: Translations = {
     },
     labels: {
       hourTomorrow: 'yarın %{time}',
+      hourOnWeekday: '%{weekday} %{time}',
+      approximateTime: '~%{time}',
       dryBy: 'Kuruma saati',
       dryUntil: 'Şu saate dek kuru',
       noForecast: 'Tahmin yok',

@@ -468,6 +468,8 @@ export const uk: Translations = {
     },
     labels: {
       hourTomorrow: '%{time} завтра',
+      hourOnWeekday: '%{time} %{weekday}',
+      approximateTime: '~%{time}',
       dryBy: 'Висохне до',
       dryUntil: 'Сухо до',
       noForecast: 'Немає прогнозу',

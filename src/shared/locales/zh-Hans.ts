@@ -436,6 +436,8 @@ export const zhHans: Translations = {
     },
     labels: {
       hourTomorrow: '明天%{time}',
+      hourOnWeekday: '%{weekday}%{time}',
+      approximateTime: '约%{time}',
       dryBy: '预计变干',
       dryUntil: '干燥持续到',
       noForecast: '暂无预报',
