@@ -56,7 +56,8 @@ module.exports = {
     'expo-background-task',
     'expo-router',
     'expo-font',
-    'expo-localization',
+    // The layout direction follows the app's language, not the system's: see LayoutDirection.tsx.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -85,6 +85,7 @@ const localizer: Localizer = {
   language: 'en',
   unitSystem: 'metric',
   uses24HourClock: true,
+  isRightToLeft: false,
   t,
   ...createTimeFormatters('en', true, t),
   ...createUnitFormatters('en', 'metric', t),

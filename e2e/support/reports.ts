@@ -15,7 +15,7 @@ export const GROUND_PHOTO_PATH = path.join(__dirname, '../fixtures/ground.jpg');
 export const PORTRAIT_PATH = path.join(__dirname, '../fixtures/rotated-geotagged-portrait.jpg');
 
 // The face detector's stand-in runs on software WebGL in headless Chromium.
-const BLUR_TIMEOUT_MS = 80_000;
+export const BLUR_TIMEOUT_MS = 80_000;
 
 export async function fetchReports(spot, language = 'en') {
   return (await fetchJson(`/spots/${spot.id}/reports?lang=${language}`)).items;

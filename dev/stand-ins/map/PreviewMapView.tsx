@@ -152,6 +152,7 @@ export function PreviewMapView({
 const mapStyle: CSSProperties = {
   position: 'absolute',
   inset: 0,
+  direction: 'ltr',
   overflow: 'clip',
   borderRadius: 'inherit',
   background: colors.mapWater,

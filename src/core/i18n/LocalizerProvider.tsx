@@ -3,6 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useSettingsStore } from '@/core/storage/stores/settingsStore';
 
+import { LayoutDirection } from './LayoutDirection';
 import { createLocalizer, resolveLocalizerOptions } from './localizer';
 import { LocalizerContext } from './useLocalizer';
 
@@ -18,5 +19,9 @@ export function LocalizerProvider({ children }: Props) {
     () => createLocalizer({ language, unitSystem, uses24HourClock }),
     [language, unitSystem, uses24HourClock],
   );
-  return <LocalizerContext value={localizer}>{children}</LocalizerContext>;
+  return (
+    <LocalizerContext value={localizer}>
+      <LayoutDirection>{children}</LayoutDirection>
+    </LocalizerContext>
+  );
 }

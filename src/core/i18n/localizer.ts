@@ -1,7 +1,7 @@
 import { type Calendar, getCalendars, getLocales, type Locale } from 'expo-localization';
 
 import { useSettingsStore } from '@/core/storage/stores/settingsStore';
-import { type Language, locales } from '@/shared/locales';
+import { isRightToLeftLanguage, type Language, locales } from '@/shared/locales';
 
 import { resolveSystemLanguage } from './resolveLanguage';
 import { createTimeFormatters, type TimeFormatters } from './timeFormatters';
@@ -15,7 +15,9 @@ export type LocalizerOptions = {
 };
 
 /** Produces all user-facing text for one language, clock format and unit system. */
-export type Localizer = LocalizerOptions & TimeFormatters & UnitFormatters & { t: Translator };
+export type Localizer = LocalizerOptions &
+  TimeFormatters &
+  UnitFormatters & { t: Translator; isRightToLeft: boolean };
 
 export function createLocalizer(options: LocalizerOptions): Localizer {
   const t = createTranslator(options.language);
@@ -23,6 +25,7 @@ export function createLocalizer(options: LocalizerOptions): Localizer {
   return {
     ...options,
     t,
+    isRightToLeft: isRightToLeftLanguage(options.language),
     ...createTimeFormatters(intlLocale, options.uses24HourClock, t),
     ...createUnitFormatters(intlLocale, options.unitSystem, t),
   };

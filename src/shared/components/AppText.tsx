@@ -1,8 +1,11 @@
+import { use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { locales } from '@/shared/locales';
-import { type ColorName, colors, HEADLINE_FONT_FAMILY } from '@/shared/theme/tokens';
+import { type ColorName, colors, HEADLINE_FONT_FAMILY, maxFontScales } from '@/shared/theme/tokens';
+
+import { MaxFontScaleContext } from './FixedPanel';
 
 type Variant = keyof typeof variantStyles;
 
@@ -10,18 +13,30 @@ type Props = TextProps & { variant?: Variant; color?: ColorName };
 
 const HEADLINE_VARIANTS: Variant[] = ['display', 'title', 'heading'];
 
-// Headlines start large; at 200% a single word would no longer fit a narrow phone.
-const MAX_HEADLINE_SCALE = 1.3;
-const MAX_TEXT_SCALE = 2;
+// These scripts have marks above and below the letters, which the Latin line heights would clip.
+const TALL_SCRIPTS = ['Arab', 'Deva'];
+const TALL_LINE_HEIGHT_RATIO = 1.5;
 
 export function AppText({ variant = 'body', color = 'text', style, ...textProps }: Props) {
   const { language } = useLocalizer();
+  const maxFontScale = use(MaxFontScaleContext);
+  const { script } = locales[language];
   const isHeadline = HEADLINE_VARIANTS.includes(variant);
-  const headlineFont = locales[language].script === 'Latn' ? styles.serif : styles.systemBold;
+  const variantStyle = variantStyles[variant];
   return (
     <Text
-      maxFontSizeMultiplier={isHeadline ? MAX_HEADLINE_SCALE : MAX_TEXT_SCALE}
-      style={[variantStyles[variant], isHeadline && headlineFont, { color: colors[color] }, style]}
+      accessibilityLanguage={language}
+      maxFontSizeMultiplier={isHeadline ? maxFontScales.headline : maxFontScale}
+      style={[
+        variantStyle,
+        isHeadline && (script === 'Latn' ? styles.serif : styles.systemBold),
+        TALL_SCRIPTS.includes(script) && {
+          lineHeight: Math.round(variantStyle.fontSize * TALL_LINE_HEIGHT_RATIO),
+        },
+        // For Text, `left` is the start of the layout direction. On iOS, `auto` is not.
+        { color: colors[color], textAlign: 'left' },
+        style,
+      ]}
       {...textProps}
     />
   );
@@ -36,13 +51,7 @@ const variantStyles = StyleSheet.create({
   label: { fontSize: 14, lineHeight: 20 },
   labelStrong: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16 },
-  overline: {
-    fontSize: 12,
-    lineHeight: 16,
-    fontWeight: '700',
-    letterSpacing: 0.8,
-    textTransform: 'uppercase',
-  },
+  captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
 });
 
 const styles = StyleSheet.create({

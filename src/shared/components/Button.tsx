@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type ColorName, colors, radii, spacing } from '@/shared/theme/tokens';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 type Variant = 'primary' | 'secondary' | 'danger';
@@ -23,7 +24,7 @@ const variantColors: Record<Variant, { background: ColorName; foreground: ColorN
 
 export function Button({
   label,
-  icon: Icon,
+  icon,
   variant = 'primary',
   isBusy = false,
   disabled,
@@ -39,7 +40,7 @@ export function Button({
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && Icon && <Icon size={20} color={colors[foreground]} />}
+      {!isBusy && icon && <Icon icon={icon} size={20} color={colors[foreground]} />}
       <AppText variant="bodyStrong" color={foreground} style={styles.label}>
         {label}
       </AppText>

@@ -1,8 +1,11 @@
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+
 import { AppText } from './AppText';
 
 type Props = { message: string | undefined };
 
 export function FieldError({ message }: Props) {
+  useAnnouncement(message);
   if (message === undefined) {
     return null;
   }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { colors, MIN_TOUCH_SIZE, radii } from '@/shared/theme/tokens';
 
+import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 type Props = Omit<TouchableProps, 'children'> & {
@@ -12,20 +13,14 @@ type Props = Omit<TouchableProps, 'children'> & {
   isActive?: boolean;
 };
 
-export function IconButton({
-  label,
-  icon: Icon,
-  isActive = false,
-  style,
-  ...touchableProps
-}: Props) {
+export function IconButton({ label, icon, isActive = false, style, ...touchableProps }: Props) {
   return (
     <Touchable
       aria-label={label}
       style={[styles.button, isActive && styles.active, style]}
       {...touchableProps}
     >
-      <Icon size={20} color={isActive ? colors.background : colors.text} />
+      <Icon icon={icon} size={20} color={isActive ? colors.background : colors.text} />
     </Touchable>
   );
 }

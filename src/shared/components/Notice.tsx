@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { colors, radii, spacing } from '@/shared/theme/tokens';
 
+import { AccessibleView } from './AccessibleView';
 import { AppText } from './AppText';
 
 type Props = {
@@ -15,20 +17,14 @@ type Props = {
 /** A short message shown beside content, such as a failed send or a stale cache. */
 export function Notice({ icon: Icon, message, tone = 'info', style }: Props) {
   const isError = tone === 'error';
+  useAnnouncement(message);
   return (
-    <View
-      accessible
-      role={isError ? 'alert' : 'status'}
-      aria-live="polite"
-      style={[styles.notice, style]}
-    >
-      <View>
-        <Icon size={16} color={isError ? colors.danger : colors.secondaryText} />
-      </View>
+    <AccessibleView role={isError ? 'alert' : 'status'} style={[styles.notice, style]}>
+      <Icon size={16} color={isError ? colors.danger : colors.secondaryText} />
       <AppText variant="label" style={styles.message}>
         {message}
       </AppText>
-    </View>
+    </AccessibleView>
   );
 }
 

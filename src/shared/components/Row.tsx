@@ -6,9 +6,12 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
+import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
 import { colors, spacing } from '@/shared/theme/tokens';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { SplitLine } from './SplitLine';
 import { Touchable } from './Touchable';
 
@@ -23,19 +26,26 @@ type RowProps = {
 
 /** A row of a RowGroup. `children` is a control or value at the row's end. */
 export function Row({
-  icon: Icon,
+  icon,
   title,
   badge,
   description,
   isDestructive = false,
   children,
 }: RowProps & { children?: ReactNode }) {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.row}>
-      {Icon && <Icon size={20} color={isDestructive ? colors.danger : colors.accent} />}
+    <View style={[styles.row, isTextLarge && styles.compact]}>
+      {icon && !isTextLarge && (
+        <Icon icon={icon} size={20} color={isDestructive ? colors.danger : colors.accent} />
+      )}
       <View style={styles.texts}>
         <SplitLine>
-          <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
+          <AppText
+            variant="bodyStrong"
+            color={isDestructive ? 'danger' : 'text'}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {badge}
@@ -55,7 +65,7 @@ export function ButtonRow({ onPress, ...rowProps }: RowProps & { onPress: () => 
   return (
     <Touchable onPress={onPress}>
       <Row {...rowProps}>
-        <ChevronRight size={18} color={colors.secondaryText} />
+        <Icon icon={ChevronRight} size={18} color={colors.secondaryText} />
       </Row>
     </Touchable>
   );
@@ -65,17 +75,27 @@ export function LinkRow({ url, ...rowProps }: RowProps & { url: string }) {
   return (
     <Touchable role="link" onPress={() => void Linking.openURL(url)}>
       <Row {...rowProps}>
-        <ExternalLink size={18} color={colors.secondaryText} />
+        <Icon icon={ExternalLink} size={18} color={colors.secondaryText} />
       </Row>
     </Touchable>
   );
 }
 
-type RadioRowProps = RowProps & { isSelected: boolean; onPress: () => void };
+type RadioRowProps = RowProps & {
+  isSelected: boolean;
+  /** The language of the row's text, if it is not the app's. */
+  language?: string;
+  onPress: () => void;
+};
 
-export function RadioRow({ isSelected, onPress, ...rowProps }: RadioRowProps) {
+export function RadioRow({ isSelected, language, onPress, ...rowProps }: RadioRowProps) {
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onPress}>
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      accessibilityLanguage={language}
+      onPress={onPress}
+    >
       <Row {...rowProps}>{isSelected && <Check size={20} color={colors.accent} />}</Row>
     </Touchable>
   );
@@ -84,10 +104,12 @@ export function RadioRow({ isSelected, onPress, ...rowProps }: RadioRowProps) {
 type SwitchRowProps = RowProps & { value: boolean; onValueChange: (value: boolean) => void };
 
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps) {
+  const { language } = useLocalizer();
   return (
     <Row {...rowProps}>
       <Switch
         aria-label={rowProps.title}
+        accessibilityLanguage={language}
         value={value}
         onValueChange={onValueChange}
         trackColor={{ false: colors.muted, true: colors.accent }}
@@ -106,5 +128,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  compact: { gap: spacing.sm, paddingEnd: spacing.sm },
+  title: { flexShrink: 1 },
   texts: { flex: 1 },
 });

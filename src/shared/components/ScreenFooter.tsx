@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/shared/theme/tokens';
 
+import { FixedPanel } from './FixedPanel';
+
 type Props = { children: ReactNode };
 
 /** Holds a screen's main action above the home indicator and the keyboard. */
@@ -15,7 +17,7 @@ export function ScreenFooter({ children }: Props) {
       offset={{ opened: insets.bottom }}
       style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
     >
-      {children}
+      <FixedPanel>{children}</FixedPanel>
     </KeyboardStickyView>
   );
 }

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
 import { navigateBack } from '@/shared/navigation';
-import { MIN_TOUCH_SIZE, spacing } from '@/shared/theme/tokens';
+import { maxFontScales, MIN_TOUCH_SIZE, spacing } from '@/shared/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -21,6 +22,7 @@ type Props = {
 
 export function ScreenHeader({ title, subtitle, navigation, children }: Props) {
   const { t } = useLocalizer();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.header}>
       {navigation === 'back' && (
@@ -28,12 +30,16 @@ export function ScreenHeader({ title, subtitle, navigation, children }: Props) {
       )}
       <View style={styles.titles}>
         {title !== undefined && (
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={isTextLarge ? 'heading' : 'title'}>
             {title}
           </AppText>
         )}
         {subtitle !== undefined && (
-          <AppText variant="label" color="secondaryText">
+          <AppText
+            variant="label"
+            color="secondaryText"
+            maxFontSizeMultiplier={maxFontScales.fixedPanel}
+          >
             {subtitle}
           </AppText>
         )}

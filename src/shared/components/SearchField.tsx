@@ -1,10 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@/shared/theme/tokens';
+import { colors, maxFontScales, MIN_TOUCH_SIZE, radii, spacing } from '@/shared/theme/tokens';
 
+import { AppTextInput } from './AppTextInput';
 import { Touchable } from './Touchable';
 
 type Props = { label: string; value: string; onChangeText: (value: string) => void };
@@ -14,12 +15,11 @@ export function SearchField({ label, value, onChangeText }: Props) {
   return (
     <View style={styles.field}>
       <Search size={18} color={colors.secondaryText} />
-      <TextInput
+      <AppTextInput
         role="searchbox"
+        maxFontSizeMultiplier={maxFontScales.fixedPanel}
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.accent}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -57,8 +57,6 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.control,
-    color: colors.text,
-    fontSize: 16,
   },
   clearButton: {
     width: MIN_TOUCH_SIZE,

@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/shared/theme/tokens';
 
-import { AppText } from './AppText';
+import { Overline } from './Overline';
 
 type Props = { title: string; children: ReactNode };
 
 export function Section({ title, children }: Props) {
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="overline" color="accent">
+      <Overline role="heading" aria-label={title}>
         {title}
-      </AppText>
+      </Overline>
       {children}
     </View>
   );

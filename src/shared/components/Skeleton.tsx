@@ -17,11 +17,12 @@ type SkeletonProps = { style?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** A loading state. Arrange SkeletonBlocks inside it in the layout of the final content. */
 export function Skeleton({ style, children }: SkeletonProps) {
-  const { t } = useLocalizer();
+  const { t, language } = useLocalizer();
   const isMotionReduced = useIsMotionReduced();
   return (
     <Animated.View
       accessible
+      accessibilityLanguage={language}
       role="progressbar"
       aria-label={t('common.loading')}
       style={[style, !isMotionReduced && pulseAnimation]}

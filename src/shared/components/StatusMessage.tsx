@@ -2,6 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
 import { colors, radii, spacing } from '@/shared/theme/tokens';
 
 import { AppText } from './AppText';
@@ -16,8 +18,10 @@ type Props = {
 
 /** An empty, error or success state that replaces a screen's or section's content. */
 export function StatusMessage({ icon: Icon, title, message, children }: Props) {
+  const isTextLarge = useIsTextLarge();
+  useAnnouncement(title);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isTextLarge && styles.fullWidth]}>
       <View style={styles.iconCircle}>
         <Icon size={28} color={colors.accent} />
       </View>
@@ -40,6 +44,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
+  fullWidth: { paddingHorizontal: spacing.sm },
   iconCircle: {
     marginBottom: spacing.sm,
     padding: spacing.lg,

@@ -1,10 +1,12 @@
 import { type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps, View } from 'react-native';
 
+import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
 import { countCodePoints } from '@/shared/text';
 import { colors, radii, spacing } from '@/shared/theme/tokens';
 
 import { AppText } from './AppText';
+import { AppTextInput } from './AppTextInput';
 import { FieldError } from './FieldError';
 
 type Props = Omit<TextInputProps, 'style' | 'maxLength' | 'onFocus'> & {
@@ -26,6 +28,7 @@ export function TextField({
   ...inputProps
 }: Props) {
   const [isFocused, setIsFocused] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const characterCount = countCodePoints(inputProps.value ?? '');
   return (
     <View style={styles.field}>
@@ -33,22 +36,25 @@ export function TextField({
       <View
         style={[
           styles.frame,
+          !isTextLarge && styles.inlineCounter,
           isFocused && styles.focused,
           errorMessage !== undefined && styles.invalid,
         ]}
       >
-        <TextInput
+        <AppTextInput
           aria-label={label}
           accessibilityHint={errorMessage}
           placeholder={isLabelHidden ? label : undefined}
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accent}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            !isTextLarge && styles.inlineInput,
+            inputProps.multiline && styles.multiline,
+          ]}
           {...inputProps}
         />
         {characterLimit !== undefined && (
@@ -69,12 +75,13 @@ export function TextField({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   frame: {
-    flexDirection: 'row',
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  inlineCounter: { flexDirection: 'row' },
+  inlineInput: { flex: 1, minWidth: 0 },
   focused: {
     borderColor: colors.accent,
     outlineColor: colors.accent,
@@ -83,16 +90,12 @@ const styles = StyleSheet.create({
   },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: 48,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     // The frame, which includes the counter, shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
-    color: colors.text,
-    fontSize: 16,
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
   counter: { alignSelf: 'flex-end', paddingHorizontal: spacing.md, paddingBottom: spacing.lg },

@@ -244,3 +244,7 @@ export const locales: Record<Language, LocaleDefinition> = {
     translations: zhHans,
   },
 };
+
+export function isRightToLeftLanguage(language: Language): boolean {
+  return locales[language].script === 'Arab';
+}

@@ -33,6 +33,17 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 export const radii = { control: 12, card: 16, pill: 999 } as const;
 
+/** Upper limits on the phone's font scale. */
+export const maxFontScales = {
+  text: 2,
+  /** Text in a panel or header that never scrolls away and would cover a small screen. */
+  fixedPanel: 1.4,
+  /** Headlines start large; at 200% a single word would no longer fit a narrow phone. */
+  headline: 1.3,
+  /** Axis labels have fixed positions and would overlap. */
+  chart: 1.15,
+} as const;
+
 export const MIN_TOUCH_SIZE = 44;
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.45;

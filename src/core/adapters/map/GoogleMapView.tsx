@@ -137,7 +137,7 @@ export function GoogleMapView({
 }
 
 const styles = StyleSheet.create({
-  container: { overflow: 'hidden' },
+  container: { direction: 'ltr', overflow: 'hidden' },
   inert: { pointerEvents: 'none' },
   map: { flex: 1, backgroundColor: colors.mapLand },
 });

@@ -8,9 +8,11 @@ import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { useNow } from '@/core/time/useNow';
 import { AppText } from '@/shared/components/AppText';
 import { Card, cardStyle } from '@/shared/components/Card';
+import { Icon } from '@/shared/components/Icon';
 import { LoadError } from '@/shared/components/LoadError';
 import { Skeleton, SkeletonBlock } from '@/shared/components/Skeleton';
 import { Touchable } from '@/shared/components/Touchable';
+import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
 import { applyOpacity, colors, radii, spacing } from '@/shared/theme/tokens';
 
 import { ProviderHealthLine } from './ProviderHealthLine';
@@ -21,6 +23,7 @@ import { useProviderStatuses } from '../queries/providers';
 export function ProviderSummaryCard() {
   const { t } = useLocalizer();
   const now = useNow();
+  const isTextLarge = useIsTextLarge();
   const { data: statuses, isError, refetch } = useProviderStatuses();
 
   // After a failed refetch, the cached "All working" would hide an outage of the server itself.
@@ -43,7 +46,7 @@ export function ProviderSummaryCard() {
     .map((status) => ({ provider: status.provider, health: getProviderHealth(status, now) }))
     .filter(({ health }) => isOutage(health));
   const hasOutage = outages.length > 0;
-  const Icon = hasOutage ? TriangleAlert : CircleCheck;
+  const icon = hasOutage ? TriangleAlert : CircleCheck;
   const color = hasOutage ? colors.danger : colors.success;
   return (
     <Touchable
@@ -54,13 +57,13 @@ export function ProviderSummaryCard() {
       ]}
     >
       <View style={styles.headline}>
-        <Icon size={28} color={color} />
+        {!isTextLarge && <Icon icon={icon} size={28} color={color} />}
         <AppText variant="heading" style={styles.title}>
           {hasOutage
             ? t('admin.providers.outageCount', { count: outages.length })
             : t('admin.providers.allWorking')}
         </AppText>
-        <ChevronRight size={18} color={colors.secondaryText} />
+        <Icon icon={ChevronRight} size={18} color={colors.secondaryText} />
       </View>
       {outages.map((outage) => (
         <ProviderHealthLine key={outage.provider} {...outage} />

@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PushMessage } from '@/core/adapters/notifications/PushGateway';
 import { useAdapters } from '@/core/adapters/useAdapters';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { Card } from '@/shared/components/Card';
+import { FixedPanel } from '@/shared/components/FixedPanel';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { openSpot } from '@/shared/navigation';
 import { colors, spacing } from '@/shared/theme/tokens';
 
@@ -17,6 +19,7 @@ export function MessageBanner() {
   const { pushGateway } = useAdapters();
   const insets = useSafeAreaInsets();
   const [message, setMessage] = useState<PushMessage | null>(null);
+  useAnnouncement(message?.title);
 
   useEffect(
     () =>
@@ -26,7 +29,6 @@ export function MessageBanner() {
           openSpot(event.message.spotId);
         } else {
           setMessage(event.message);
-          AccessibilityInfo.announceForAccessibility(event.message.title);
         }
       }),
     [pushGateway],
@@ -37,16 +39,18 @@ export function MessageBanner() {
   }
   return (
     <Card style={[styles.banner, { top: insets.top + spacing.lg }]}>
-      <AlertRow
-        title={message.title}
-        description={message.body}
-        dismissLabel={t('common.close')}
-        onPress={() => {
-          setMessage(null);
-          openSpot(message.spotId);
-        }}
-        onDismiss={() => setMessage(null)}
-      />
+      <FixedPanel>
+        <AlertRow
+          title={message.title}
+          description={message.body}
+          dismissLabel={t('common.close')}
+          onPress={() => {
+            setMessage(null);
+            openSpot(message.spotId);
+          }}
+          onDismiss={() => setMessage(null)}
+        />
+      </FixedPanel>
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { AppText } from '@/shared/components/AppText';
 import { cardStyle } from '@/shared/components/Card';
 import { IconText } from '@/shared/components/IconText';
 import type { Coordinate } from '@/shared/geography';
+import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
 import { applyOpacity, colors, spacing } from '@/shared/theme/tokens';
 
 import { StateBadge } from './StateBadge';
@@ -23,6 +24,7 @@ export function ConditionCard({ condition, position, children }: Props) {
   const localizer = useLocalizer();
   const { t, formatAge, formatDayTime, formatRain } = localizer;
   const now = useNow();
+  const isTextLarge = useIsTextLarge();
   const { state, outlook, reportedAt, computedAt, lastRain } = condition;
 
   const sentences = [formatOutlookDetail(condition, now, localizer)];
@@ -52,7 +54,9 @@ export function ConditionCard({ condition, position, children }: Props) {
         )}
       </View>
       <View>
-        <AppText variant="display">{formatHeadline(condition, now, localizer)}</AppText>
+        <AppText variant={isTextLarge ? 'title' : 'display'}>
+          {formatHeadline(condition, now, localizer)}
+        </AppText>
         <AppText variant="label">{sentences.join(' ')}</AppText>
       </View>
       {condition.isReportedClosed && <IconText icon={Lock} text={t('estimates.reportedClosed')} />}

@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import type { HourlyForecast } from '@/core/api/types';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { AccessibleView } from '@/shared/components/AccessibleView';
+import { Mirrored } from '@/shared/components/Mirrored';
 import { type ColorName, colors, spacing } from '@/shared/theme/tokens';
 
 import { ChartLabel } from './ChartLabel';
@@ -45,13 +47,14 @@ export function HourlyChart({
   const hourWidth = plotWidth / hourly.length;
 
   function selectTouchedHour(event: GestureResponderEvent) {
-    const index = Math.floor(event.nativeEvent.locationX / hourWidth);
+    const { locationX } = event.nativeEvent;
+    const distanceFromStart = localizer.isRightToLeft ? chartWidth - locationX : locationX;
+    const index = Math.floor(distanceFromStart / hourWidth);
     onSelect(Math.min(Math.max(index, 0), hourly.length - 1));
   }
 
   return (
-    <View
-      accessible
+    <AccessibleView
       role="img"
       aria-label={summary}
       onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
@@ -63,19 +66,21 @@ export function HourlyChart({
     >
       {plotWidth > 0 && (
         <>
-          <Svg width={plotWidth} height={height}>
-            {renderPlot(hourWidth)}
-            {selectedIndex !== null && (
-              <Rect
-                x={selectedIndex * hourWidth}
-                width={hourWidth}
-                height={height}
-                rx={2}
-                fill={colors.text}
-                opacity={0.2}
-              />
-            )}
-          </Svg>
+          <Mirrored>
+            <Svg width={plotWidth} height={height}>
+              {renderPlot(hourWidth)}
+              {selectedIndex !== null && (
+                <Rect
+                  x={selectedIndex * hourWidth}
+                  width={hourWidth}
+                  height={height}
+                  rx={2}
+                  fill={colors.text}
+                  opacity={0.2}
+                />
+              )}
+            </Svg>
+          </Mirrored>
           {valueLabels.map(({ y, text, color }) => (
             <ChartLabel
               key={y}
@@ -89,21 +94,24 @@ export function HourlyChart({
           {getAxisTicks(hourly, tickStepHours, localizer).map(({ index, label }) => (
             <ChartLabel
               key={index}
-              style={[styles.tickLabel, { left: (index + 0.5) * hourWidth - TICK_LABEL_WIDTH / 2 }]}
+              style={[
+                styles.tickLabel,
+                { start: (index + 0.5) * hourWidth - TICK_LABEL_WIDTH / 2 },
+              ]}
             >
               {label}
             </ChartLabel>
           ))}
         </>
       )}
-    </View>
+    </AccessibleView>
   );
 }
 
 const styles = StyleSheet.create({
   // `box-only` makes locationX relative to the chart, whichever child is under the finger.
-  chart: { pointerEvents: 'box-only' },
-  valueLabel: { position: 'absolute', right: 0 },
-  nowLabel: { position: 'absolute', bottom: 0, left: 0 },
+  chart: { alignItems: 'flex-start', pointerEvents: 'box-only' },
+  valueLabel: { position: 'absolute', end: 0 },
+  nowLabel: { position: 'absolute', bottom: 0, start: 0 },
   tickLabel: { position: 'absolute', bottom: 0, width: TICK_LABEL_WIDTH, textAlign: 'center' },
 });

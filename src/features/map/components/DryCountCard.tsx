@@ -11,7 +11,6 @@ import { Card } from '@/shared/components/Card';
 import { SkeletonBlock } from '@/shared/components/Skeleton';
 import { colors, radii, spacing } from '@/shared/theme/tokens';
 
-import { MapText } from './MapText';
 import { hasReportRing } from '../pins';
 import { formatDryCount } from '../timeline';
 
@@ -21,9 +20,9 @@ function LegendItem({ label, children }: { label: string; children: ReactNode })
   return (
     <View style={styles.legendItem}>
       {children}
-      <MapText variant="caption" color="secondaryText">
+      <AppText variant="caption" color="secondaryText">
         {label}
-      </MapText>
+      </AppText>
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { RadarControls } from '@/features/radar/components/RadarControls';
 import { useRadar } from '@/features/radar/hooks/useRadar';
 import { useSpots } from '@/features/spots/hooks/useSpots';
 import { Button } from '@/shared/components/Button';
+import { FixedPanel } from '@/shared/components/FixedPanel';
 import { IconButton } from '@/shared/components/IconButton';
 import type { Coordinate } from '@/shared/geography';
 import { colors, radii, spacing } from '@/shared/theme/tokens';
@@ -68,73 +69,75 @@ export function MapScreen() {
         onLongPress={openSuggestion}
         onCameraChange={setCamera}
       />
-      <View
-        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-        style={[styles.header, { paddingTop: Math.max(insets.top, spacing.md) + spacing.sm }]}
-      >
-        <View style={styles.summary}>
-          {(hasSpots || status === 'loading') && (
-            <DryCountCard spots={spots} hourOffset={hourOffset} />
-          )}
-          {hasSpots && <LastUpdatedNotice style={styles.notice} />}
-        </View>
-        <View style={styles.tools}>
-          {isOnline && (
-            <IconButton
-              icon={RadarIcon}
-              label={t(isRadarVisible ? 'radar.hide' : 'radar.show')}
-              isActive={isRadarVisible}
-              onPress={toggleRadar}
-            />
-          )}
-          <IconButton
-            icon={MapPinPlus}
-            label={t('map.suggestSpot')}
-            onPress={() => openSuggestion(camera.center)}
-          />
-        </View>
-      </View>
-      {hasSpots && (
+      <FixedPanel>
         <View
-          testID="map-viewport"
-          onLayout={(event) => fitSpotsOnce(event.nativeEvent.layout)}
-          style={styles.viewport}
-        />
-      )}
-      <View
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        style={styles.footer}
-      >
-        <View style={styles.actions}>
-          <RadarControls radar={radar} />
-          {hasSpots && !nearestDry && (
-            <Button
-              icon={Navigation}
-              label={t('map.nearestDry')}
-              isBusy={startPointRequest.isLocating}
-              onPress={startPointRequest.requestStartPoint}
-              style={styles.nearestDryButton}
+          onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+          style={[styles.header, { paddingTop: Math.max(insets.top, spacing.md) + spacing.sm }]}
+        >
+          <View style={styles.summary}>
+            {(hasSpots || status === 'loading') && (
+              <DryCountCard spots={spots} hourOffset={hourOffset} />
+            )}
+            {hasSpots && <LastUpdatedNotice style={styles.notice} />}
+          </View>
+          <View style={styles.tools}>
+            {isOnline && (
+              <IconButton
+                icon={RadarIcon}
+                label={t(isRadarVisible ? 'radar.hide' : 'radar.show')}
+                isActive={isRadarVisible}
+                onPress={toggleRadar}
+              />
+            )}
+            <IconButton
+              icon={MapPinPlus}
+              label={t('map.suggestSpot')}
+              onPress={() => openSuggestion(camera.center)}
+            />
+          </View>
+        </View>
+        {hasSpots && (
+          <View
+            testID="map-viewport"
+            onLayout={(event) => fitSpotsOnce(event.nativeEvent.layout)}
+            style={styles.viewport}
+          />
+        )}
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={styles.footer}
+        >
+          <View style={styles.actions}>
+            <RadarControls radar={radar} />
+            {hasSpots && !nearestDry && (
+              <Button
+                icon={Navigation}
+                label={t('map.nearestDry')}
+                isBusy={startPointRequest.isLocating}
+                onPress={startPointRequest.requestStartPoint}
+                style={styles.nearestDryButton}
+              />
+            )}
+          </View>
+          {nearestDry && (
+            <NearestDryCard
+              result={nearestDry}
+              startPoint={startPoint}
+              hourOffset={hourOffset}
+              onClose={startPointRequest.clearRequest}
+            />
+          )}
+          {hasSpots ? (
+            <TimeSlider spots={spots} hourOffset={hourOffset} onChange={setHourOffset} />
+          ) : (
+            <MapStatusCard
+              status={status}
+              onRetry={refetch}
+              onSuggest={() => openSuggestion(camera.center)}
             />
           )}
         </View>
-        {nearestDry && (
-          <NearestDryCard
-            result={nearestDry}
-            startPoint={startPoint}
-            hourOffset={hourOffset}
-            onClose={startPointRequest.clearRequest}
-          />
-        )}
-        {hasSpots ? (
-          <TimeSlider spots={spots} hourOffset={hourOffset} onChange={setHourOffset} />
-        ) : (
-          <MapStatusCard
-            status={status}
-            onRetry={refetch}
-            onSuggest={() => openSuggestion(camera.center)}
-          />
-        )}
-      </View>
+      </FixedPanel>
       <StartPointSheet request={startPointRequest} spots={spots} />
     </View>
   );

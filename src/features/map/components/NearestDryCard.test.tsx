@@ -136,7 +136,7 @@ describe('result', () => {
   test('is the spot that dries first when none is dry', async () => {
     await searchFromPosition({ belemStates: ['soaked'], almadaStates: ['damp', 'damp', 'dry'] });
 
-    expect(screen.getByText('None dry. First to dry')).toBeOnTheScreen();
+    expect(screen.getByText('NONE DRY. FIRST TO DRY')).toBeOnTheScreen();
     expect(screen.getByText('Damp · Dry by 13:00 · South bank · 5.6 km')).toBeOnTheScreen();
   });
 

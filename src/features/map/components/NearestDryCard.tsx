@@ -8,11 +8,14 @@ import { StateBadge } from '@/features/estimates/components/StateBadge';
 import { getStateAtHour } from '@/features/estimates/condition';
 import { formatDryTime } from '@/features/estimates/outlookText';
 import type { SpotWithCondition } from '@/features/spots/hooks/useSpots';
+import { AccessibleView } from '@/shared/components/AccessibleView';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
+import { Overline } from '@/shared/components/Overline';
 import { Touchable } from '@/shared/components/Touchable';
 import { computeDistanceMetres } from '@/shared/geography';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { openSpot } from '@/shared/navigation';
 import { joinDetails } from '@/shared/text';
 import { colors, spacing } from '@/shared/theme/tokens';
@@ -31,6 +34,8 @@ export function NearestDryCard({ result, startPoint, hourOffset, onClose }: Prop
   const localizer = useLocalizer();
   const { t, formatDistance } = localizer;
   const now = useNow();
+  const heading = t(result.kind === 'dry' ? 'map.nearestDry' : 'map.driesFirst');
+  useAnnouncement(result.spot ? `${heading}, ${result.spot.name}` : t('map.noDrySpot'));
 
   function formatStartDistance(spot: SpotWithCondition): string | null {
     const distanceMetres = computeDistanceMetres(startPoint, spot);
@@ -44,6 +49,7 @@ export function NearestDryCard({ result, startPoint, hourOffset, onClose }: Prop
 
   function renderSpot(spot: SpotWithCondition) {
     const state = getStateAtHour(spot.condition, hourOffset);
+    const stateName = t(`states.${state}`);
     const details = joinDetails([
       result.kind === 'driesFirst' && formatDryTime(result.dryAt, now, localizer),
       t(`spots.areas.${spot.area}`),
@@ -51,18 +57,20 @@ export function NearestDryCard({ result, startPoint, hourOffset, onClose }: Prop
       formatStartDistance(spot),
     ]);
     return (
-      <Touchable onPress={() => openSpot(spot.id)} style={styles.row}>
+      <Touchable
+        aria-label={`${heading} ${spot.name} ${joinDetails([stateName, details])}`}
+        onPress={() => openSpot(spot.id)}
+        style={styles.row}
+      >
         <StateBadge state={state} size={40} />
         <View style={styles.text}>
-          <AppText variant="overline" color="accent" style={styles.heading}>
-            {t(result.kind === 'dry' ? 'map.nearestDry' : 'map.driesFirst')}
-          </AppText>
+          <Overline style={styles.heading}>{heading}</Overline>
           <AppText variant="bodyStrong" style={styles.heading}>
             {spot.name}
           </AppText>
           <AppText variant="label" color="secondaryText">
             <AppText variant="labelStrong" color={state}>
-              {t(`states.${state}`)}
+              {stateName}
             </AppText>
             {` · ${details}`}
           </AppText>
@@ -72,12 +80,12 @@ export function NearestDryCard({ result, startPoint, hourOffset, onClose }: Prop
   }
 
   return (
-    <Card aria-live="polite" style={styles.card}>
+    <Card style={styles.card}>
       <ScrollView alwaysBounceVertical={false}>
         {result.spot ? (
           renderSpot(result.spot)
         ) : (
-          <View accessible style={styles.row}>
+          <AccessibleView style={styles.row}>
             <CloudRain size={32} color={colors.rain} />
             <View style={styles.text}>
               <AppText variant="bodyStrong" style={styles.heading}>
@@ -87,7 +95,7 @@ export function NearestDryCard({ result, startPoint, hourOffset, onClose }: Prop
                 {t(result.kind === 'noneDries' ? 'map.noneDries' : 'estimates.forecastUnavailable')}
               </AppText>
             </View>
-          </View>
+          </AccessibleView>
         )}
       </ScrollView>
       <IconButton icon={X} label={t('common.close')} onPress={onClose} style={styles.closeButton} />

@@ -8,6 +8,7 @@ import { SpotPicker } from '@/features/spots/components/SpotPicker';
 import { AppText } from '@/shared/components/AppText';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
+import { FixedPanel } from '@/shared/components/FixedPanel';
 import { Notice } from '@/shared/components/Notice';
 import { spacing } from '@/shared/theme/tokens';
 
@@ -31,7 +32,11 @@ export function StartPointSheet({ request, spots }: Props) {
   if (prompt.kind === 'spotPicker') {
     return (
       <BottomSheet title={t('map.pickStartSpot')} isFullHeight onClose={request.clearRequest}>
-        {prompt.cause && <Notice icon={LocateOff} message={t(CAUSE_KEYS[prompt.cause])} />}
+        {prompt.cause && (
+          <FixedPanel>
+            <Notice icon={LocateOff} message={t(CAUSE_KEYS[prompt.cause])} />
+          </FixedPanel>
+        )}
         <SpotPicker spots={spots} onSelect={request.selectSpot} />
       </BottomSheet>
     );

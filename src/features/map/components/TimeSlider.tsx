@@ -1,16 +1,16 @@
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { useNow } from '@/core/time/useNow';
 import { ChartLabel } from '@/features/estimates/components/ChartLabel';
 import type { SpotWithCondition } from '@/features/spots/hooks/useSpots';
+import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { applyOpacity, colors, radii, spacing } from '@/shared/theme/tokens';
 
-import { MapText } from './MapText';
 import {
   createTimeline,
   formatDryCount,
@@ -34,7 +34,7 @@ type Props = {
 /** Selects an hour from now to MAX_HOUR_OFFSET, under one bar per hour for its dry count. */
 export function TimeSlider({ spots, hourOffset, onChange }: Props) {
   const localizer = useLocalizer();
-  const { t, formatHour } = localizer;
+  const { t, formatHour, language, isRightToLeft } = localizer;
   const now = useNow();
   const [width, setWidth] = useState(1);
   const timeline = createTimeline(spots, now);
@@ -50,7 +50,7 @@ export function TimeSlider({ spots, hourOffset, onChange }: Props) {
   }
 
   function selectTouchedHour({ x }: { x: number }) {
-    const distanceFromStart = I18nManager.isRTL ? width - x : x;
+    const distanceFromStart = isRightToLeft ? width - x : x;
     selectHour(Math.floor((distanceFromStart / width) * timeline.length));
   }
 
@@ -64,14 +64,15 @@ export function TimeSlider({ spots, hourOffset, onChange }: Props) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <MapText variant="bodyStrong">{timeLabel}</MapText>
-        <MapText variant="label" color="secondaryText" style={styles.summary}>
+        <AppText variant="bodyStrong">{timeLabel}</AppText>
+        <AppText variant="label" color="secondaryText" style={styles.summary}>
           {formatTimelineSummary(timeline, localizer)}
-        </MapText>
+        </AppText>
       </View>
       <GestureDetector gesture={panGesture}>
         <View
           accessible
+          accessibilityLanguage={language}
           // On iOS, `role="slider"` does not set the trait that lets VoiceOver adjust the value.
           accessibilityRole="adjustable"
           aria-label={t('map.forecastTime')}

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { queryClient } from '@/core/api/queryClient';
 import { deletePersistedQueries } from '@/core/api/queryPersistence';
+import { LayoutDirection } from '@/core/i18n/LayoutDirection';
 import { getCurrentLocalizer } from '@/core/i18n/localizer';
 import { LocalizerContext } from '@/core/i18n/useLocalizer';
 import { Button } from '@/shared/components/Button';
@@ -23,15 +24,17 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps) {
 
   return (
     <LocalizerContext value={localizer}>
-      <Screen>
-        <StatusMessage
-          icon={TriangleAlert}
-          title={t('common.crashTitle')}
-          message={t('common.crashMessage')}
-        >
-          <Button label={t('common.retry')} onPress={clearCacheAndRetry} />
-        </StatusMessage>
-      </Screen>
+      <LayoutDirection>
+        <Screen>
+          <StatusMessage
+            icon={TriangleAlert}
+            title={t('common.crashTitle')}
+            message={t('common.crashMessage')}
+          >
+            <Button label={t('common.retry')} onPress={clearCacheAndRetry} />
+          </StatusMessage>
+        </Screen>
+      </LayoutDirection>
     </LocalizerContext>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { AccessibleView } from '@/shared/components/AccessibleView';
 import { AppText } from '@/shared/components/AppText';
 import { colors, radii, spacing } from '@/shared/theme/tokens';
 
@@ -12,8 +13,7 @@ export function BlurProgress({ index, photoCount }: Props) {
   // The photo at `index` counts as half complete, so the bar is never empty.
   const percentage = Math.round(((index + 0.5) / photoCount) * 100);
   return (
-    <View
-      accessible
+    <AccessibleView
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
@@ -25,7 +25,7 @@ export function BlurProgress({ index, photoCount }: Props) {
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${percentage}%` }]} />
       </View>
-    </View>
+    </AccessibleView>
   );
 }
 

@@ -100,7 +100,7 @@ test('rejects a photo whose tapped region cannot be blurred', async () => {
   await tapPhoto();
 
   expect(screen.getByText(REJECTION_MESSAGE)).toBeOnTheScreen();
-  expect(screen.getByText('Photos · 0 of 10')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Photos · 0 of 10' })).toBeOnTheScreen();
 });
 
 test.each([
@@ -152,7 +152,7 @@ test('removes the photo under review', async () => {
 
   await pressControl('Remove photo');
 
-  expect(screen.getByText('Photos · 0 of 10')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Photos · 0 of 10' })).toBeOnTheScreen();
 });
 
 test('the back button closes the review and keeps the form', async () => {
@@ -162,7 +162,7 @@ test('the back button closes the review and keeps the form', async () => {
   act(() => router.back());
   await advanceTime();
 
-  expect(screen.getByText('Photos · 1 of 10')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Photos · 1 of 10' })).toBeOnTheScreen();
   expect(screen.queryByText('Leave without saving?')).toBeNull();
 });
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { FixedPanel } from '@/shared/components/FixedPanel';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
@@ -25,15 +26,15 @@ export function PhotoFrame({ index, photoCount, hint, actions, onClose, children
   const insets = useSafeAreaInsets();
   const title = t('photos.position', { number: index + 1, total: photoCount });
   return (
-      <Screen>
-        <ScreenHeader title={title} subtitle={hint}>
-          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-        </ScreenHeader>
-        {children}
-        <View style={[styles.actions, { paddingBottom: insets.bottom + spacing.md }]}>
-          {actions}
-        </View>
-      </Screen>
+    <Screen onAccessibilityEscape={onClose}>
+      <ScreenHeader title={title} subtitle={hint}>
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      </ScreenHeader>
+      {children}
+      <View style={[styles.actions, { paddingBottom: insets.bottom + spacing.md }]}>
+        <FixedPanel>{actions}</FixedPanel>
+      </View>
+    </Screen>
   );
 }
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { useIsOnline } from '@/core/network/connectivity';
 import { AppText } from '@/shared/components/AppText';
-import { colors, spacing } from '@/shared/theme/tokens';
+import { colors, maxFontScales, spacing } from '@/shared/theme/tokens';
 
 type Props = { uri: string | undefined; contentFit: 'cover' | 'contain' };
 
@@ -21,7 +21,7 @@ export function PhotoImage({ uri, contentFit }: Props) {
   }
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={uri}
       contentFit={contentFit}
       // The disk cache ignores Cache-Control, so it would keep a photo after its expiry.
@@ -36,7 +36,12 @@ export function MissingPhoto({ message }: { message: string }) {
   return (
     <View style={styles.missingPhoto}>
       <ImageOff size={20} color={colors.secondaryText} />
-      <AppText variant="caption" color="secondaryText" style={styles.message}>
+      <AppText
+        maxFontSizeMultiplier={maxFontScales.fixedPanel}
+        variant="caption"
+        color="secondaryText"
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { ActivityIndicator, type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { AccessibleView } from '@/shared/components/AccessibleView';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
 import { applyOpacity, colors } from '@/shared/theme/tokens';
@@ -42,7 +43,7 @@ export function PhotoReview({ draft, index }: Props) {
   }
 
   return (
-    <View onAccessibilityEscape={closeReview} style={StyleSheet.absoluteFill}>
+    <View style={StyleSheet.absoluteFill}>
       <PhotoFrame
         index={index}
         photoCount={photos.length}
@@ -71,8 +72,7 @@ export function PhotoReview({ draft, index }: Props) {
           </>
         }
       >
-        <View
-          accessible
+        <AccessibleView
           role="img"
           aria-label={t('photos.reviewHint')}
           onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}
@@ -82,9 +82,14 @@ export function PhotoReview({ draft, index }: Props) {
         >
           <PhotoImage uri={uri} contentFit="contain" />
           {isBusy && (
-            <ActivityIndicator aria-hidden size="large" color={colors.accent} style={styles.spinner} />
+            <ActivityIndicator
+              aria-hidden
+              size="large"
+              color={colors.accent}
+              style={styles.spinner}
+            />
           )}
-        </View>
+        </AccessibleView>
       </PhotoFrame>
     </View>
   );

@@ -14,7 +14,7 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
 type Props = { uris: (string | undefined)[]; initialIndex: number; onClose: () => void };
 
 export function PhotoViewer({ uris, initialIndex, onClose }: Props) {
-  const { t } = useLocalizer();
+  const { t, isRightToLeft } = useLocalizer();
   const { width } = useWindowDimensions();
   const [height, setHeight] = useState<number>();
   const listRef = useRef<FlatList>(null);
@@ -61,6 +61,7 @@ export function PhotoViewer({ uris, initialIndex, onClose }: Props) {
           ref={listRef}
           horizontal
           pagingEnabled
+          tabIndex={0}
           showsHorizontalScrollIndicator={false}
           data={uris}
           keyExtractor={(_, index) => String(index)}
@@ -78,7 +79,9 @@ export function PhotoViewer({ uris, initialIndex, onClose }: Props) {
             </View>
           )}
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-          style={styles.list}
+          // FlatList computes offsets from I18nManager, which is always left to right.
+          inverted={isRightToLeft}
+          style={[styles.list, { direction: 'ltr' }]}
         />
       </PhotoFrame>
     </Modal>

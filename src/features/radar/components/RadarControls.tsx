@@ -10,6 +10,7 @@ import { ChartLabel } from '@/features/estimates/components/ChartLabel';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { colors, radarColors, radii, spacing } from '@/shared/theme/tokens';
 
 import type { Radar } from '../hooks/useRadar';
@@ -26,6 +27,11 @@ type Props = { radar: Radar };
 /** Play and pause, the frame's time and the legend, or the reason that no frame is shown. */
 export function RadarControls({ radar }: Props) {
   const { t, formatClockTime } = useLocalizer();
+  const message =
+    radar.status === 'hidden' || radar.status === 'ready'
+      ? undefined
+      : t(MESSAGE_KEYS[radar.status]);
+  useAnnouncement(message);
   if (radar.status === 'hidden') {
     return null;
   }
@@ -43,8 +49,8 @@ export function RadarControls({ radar }: Props) {
             style={styles.button}
           />
         )}
-        <AppText role="status" aria-live="polite" variant="label" style={styles.message}>
-          {t(MESSAGE_KEYS[radar.status])}
+        <AppText role="status" variant="label" style={styles.message}>
+          {message}
         </AppText>
       </Card>
     );

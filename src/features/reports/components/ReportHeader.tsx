@@ -5,6 +5,7 @@ import type { GroundState } from '@/core/api/types';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { useNow } from '@/core/time/useNow';
 import { StateBadge } from '@/features/estimates/components/StateBadge';
+import { AccessibleView } from '@/shared/components/AccessibleView';
 import { AppText } from '@/shared/components/AppText';
 import { spacing } from '@/shared/theme/tokens';
 
@@ -16,12 +17,12 @@ export function ReportHeader({ state, observedAt, children }: Props) {
   return (
     <View style={styles.header}>
       <StateBadge state={state} size={28} />
-      <View accessible style={styles.texts}>
+      <AccessibleView style={styles.texts}>
         <AppText variant="bodyStrong">{t(`states.${state}`)}</AppText>
         <AppText variant="caption" color="secondaryText">
           {formatAge(observedAt, now)}
         </AppText>
-      </View>
+      </AccessibleView>
       {children}
     </View>
   );

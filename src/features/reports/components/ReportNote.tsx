@@ -27,7 +27,7 @@ export function ReportNote({ report: { note, noteLang, translatedNote } }: Props
   const namesByLanguage: Record<string, string> = languageNames[language];
   const languageName = namesByLanguage[noteLang];
   return (
-    <View>
+    <View style={styles.note}>
       {isOriginalShown ? originalNote : <AppText>{translatedNote}</AppText>}
       <View style={styles.attribution}>
         {!isOriginalShown && (
@@ -38,7 +38,7 @@ export function ReportNote({ report: { note, noteLang, translatedNote } }: Props
           </AppText>
         )}
         <Touchable onPress={() => setIsOriginalShown(!isOriginalShown)} style={styles.toggle}>
-          <AppText variant="caption" color="accent" style={styles.toggleLabel}>
+          <AppText variant="captionStrong" color="accent">
             {t(isOriginalShown ? 'reports.showTranslation' : 'reports.showOriginal')}
           </AppText>
         </Touchable>
@@ -48,13 +48,12 @@ export function ReportNote({ report: { note, noteLang, translatedNote } }: Props
 }
 
 const styles = StyleSheet.create({
+  note: { marginBottom: -spacing.md },
   attribution: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    marginBottom: -spacing.md,
   },
-  toggle: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
-  toggleLabel: { fontWeight: '700' },
+  toggle: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
 });

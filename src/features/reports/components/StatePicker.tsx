@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { groundStateValues } from '@/core/api/generated/schema';
 import type { GroundState } from '@/core/api/types';
@@ -7,15 +7,14 @@ import { StateBadge } from '@/features/estimates/components/StateBadge';
 import { AppText } from '@/shared/components/AppText';
 import { cardStyle } from '@/shared/components/Card';
 import { Touchable } from '@/shared/components/Touchable';
+import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
 import { applyOpacity, colors, spacing } from '@/shared/theme/tokens';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 type Props = { value: GroundState | undefined; onChange: (state: GroundState) => void };
 
 export function StatePicker({ value, onChange }: Props) {
   const { t } = useLocalizer();
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   return (
     <View role="radiogroup" aria-label={t('reports.formTitle')} style={styles.options}>
       {groundStateValues.map((state) => (
@@ -27,7 +26,7 @@ export function StatePicker({ value, onChange }: Props) {
           style={[
             cardStyle,
             styles.option,
-            fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.fullWidth,
+            isTextLarge && styles.fullWidth,
             state === value && [
               styles.selected,
               { borderColor: colors[state], backgroundColor: applyOpacity(colors[state], 0.12) },

@@ -23,6 +23,7 @@ export function LanguageScreen() {
               title={
                 language === 'system' ? t('settings.systemLanguage') : locales[language].nativeName
               }
+              language={language === 'system' ? undefined : language}
               isSelected={language === selectedLanguage}
               onPress={() => useSettingsStore.setState({ language })}
             />

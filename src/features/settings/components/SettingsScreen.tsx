@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { UNIT_SYSTEMS } from '@/core/i18n/unitFormatters';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
@@ -76,9 +76,16 @@ export function SettingsScreen() {
           <AdminSetting />
           <ClearDataSetting />
         </Section>
-        <AppText variant="caption" color="secondaryText" style={styles.version}>
-          {`Enxuto ${Constants.expoConfig?.version ?? ''}\n${t('settings.tagline')}`}
-        </AppText>
+        <View>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            style={styles.version}
+          >{`Enxuto ${Constants.expoConfig?.version ?? ''}`}</AppText>
+          <AppText variant="caption" color="secondaryText" style={styles.version}>
+            {t('settings.tagline')}
+          </AppText>
+        </View>
       </ScreenContent>
     </Screen>
   );

@@ -11,6 +11,7 @@ import { AppText } from '@/shared/components/AppText';
 import { cardStyle } from '@/shared/components/Card';
 import { Touchable } from '@/shared/components/Touchable';
 import { computeDistanceMetres, type Coordinate } from '@/shared/geography';
+import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
 import { openSpot } from '@/shared/navigation';
 import { joinDetails } from '@/shared/text';
 import { colors, spacing } from '@/shared/theme/tokens';
@@ -29,6 +30,7 @@ export function SpotCard({ spot, origin }: Props) {
   const localizer = useLocalizer();
   const { t, formatAge, formatDistance } = localizer;
   const now = useNow();
+  const isTextLarge = useIsTextLarge();
   const { state, outlook, reportedAt, isReportedClosed } = spot.condition;
   const hourly = spot.condition.hourly.slice(0, STRIP_HOUR_COUNT);
   const isCovered = spot.covered !== 'no';
@@ -51,12 +53,12 @@ export function SpotCard({ spot, origin }: Props) {
     <Touchable
       aria-label={spokenParts.filter(Boolean).join(', ')}
       onPress={() => openSpot(spot.id)}
-      style={[cardStyle, styles.card]}
+      style={[cardStyle, !isTextLarge && styles.row]}
     >
       <StateBadge state={state} isReported={reportedAt !== null} />
-      <View style={styles.content}>
-        <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" style={styles.name}>
+      <View style={[styles.content, !isTextLarge && styles.expanded]}>
+        <View style={!isTextLarge && styles.titleLine}>
+          <AppText variant="bodyStrong" style={!isTextLarge && styles.expanded}>
             {spot.name}
           </AppText>
           {distance !== null && (
@@ -81,10 +83,10 @@ export function SpotCard({ spot, origin }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 14 },
-  content: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 14 },
+  content: { gap: 2 },
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  name: { flex: 1 },
+  expanded: { flex: 1 },
   detailLine: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,9 +10,11 @@ import type { SpotFilters } from '../spotFilters';
 type Props = { filters: SpotFilters; onChange: (filters: SpotFilters) => void };
 
 export function SpotFilterChips({ filters, onChange }: Props) {
-  const { t } = useLocalizer();
+  const { t, language } = useLocalizer();
   return (
     <ScrollView
+      // A new instance starts at the first chip after the direction changes.
+      key={language}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -2,9 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Send from 'lucide-react-native/icons/send';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
 
 import { constraints } from '@/core/api/generated/constraints';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
@@ -30,12 +28,6 @@ export function SuggestScreen() {
     resolver: valibotResolver(createSuggestionSchema(t)),
     defaultValues: { ...createBasicSpotValues(initialPosition), note: '' },
   });
-
-  useEffect(() => {
-    if (mutation.isSuccess) {
-      AccessibilityInfo.announceForAccessibility(t('suggestions.sentTitle'));
-    }
-  }, [mutation.isSuccess, t]);
 
   if (mutation.isSuccess) {
     return (

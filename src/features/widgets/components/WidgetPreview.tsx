@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import type { WidgetDrawing, WidgetElement } from '@/core/adapters/widgetHost/WidgetDrawing';
+import { AccessibleView } from '@/shared/components/AccessibleView';
 import { HEADLINE_FONT_FAMILY } from '@/shared/theme/tokens';
 
 type Props = { drawing: WidgetDrawing };
@@ -10,8 +11,7 @@ type Props = { drawing: WidgetDrawing };
 export function WidgetPreview({ drawing }: Props) {
   const { width, height, cornerRadius, elements, accessibilityLabel } = drawing;
   return (
-    <View
-      accessible
+    <AccessibleView
       role="img"
       aria-label={accessibilityLabel}
       // The layout has already mirrored its frames for right-to-left languages.
@@ -22,7 +22,7 @@ export function WidgetPreview({ drawing }: Props) {
           <ElementContent element={element} />
         </View>
       ))}
-    </View>
+    </AccessibleView>
   );
 }
 
@@ -32,7 +32,12 @@ function ElementContent({ element }: { element: WidgetElement }) {
       return <SvgXml xml={element.svg} width="100%" height="100%" />;
     case 'image':
       return (
-        <Image alt="" source={element.image.dataUri} cachePolicy="none" style={styles.image} />
+        <Image
+          accessibilityLabel=""
+          source={element.image.dataUri}
+          cachePolicy="none"
+          style={styles.image}
+        />
       );
     case 'text': {
       const { text, font, fontSize, color, textAlign } = element;

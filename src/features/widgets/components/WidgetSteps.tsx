@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '@/core/adapters/useAdapters';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { AccessibleView } from '@/shared/components/AccessibleView';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { Section } from '@/shared/components/Section';
@@ -16,12 +17,12 @@ export function WidgetSteps() {
     <Section title={t('widgets.stepsTitle')}>
       <Card>
         {STEPS.map((step, index) => (
-          <View key={step} accessible style={styles.step}>
+          <AccessibleView key={step} style={styles.step}>
             <AppText variant="bodyStrong" color="accent">
               {index + 1}
             </AppText>
             <AppText style={styles.text}>{t(`widgets.steps.${platform}.${step}`)}</AppText>
-          </View>
+          </AccessibleView>
         ))}
         <AppText variant="label" color="secondaryText">
           {t(`widgets.steps.${platform}.lockScreen`)}

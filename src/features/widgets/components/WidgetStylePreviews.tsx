@@ -12,6 +12,7 @@ import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { LoadError } from '@/shared/components/LoadError';
 import { Skeleton, SkeletonBlock } from '@/shared/components/Skeleton';
+import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
 import { joinDetails } from '@/shared/text';
 import { radii, spacing } from '@/shared/theme/tokens';
 
@@ -37,6 +38,7 @@ export function WidgetStylePreviews({ kind, spotId, onAdd }: Props) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const now = useNow();
+  const isTextLarge = useIsTextLarge();
   const rowWidth = Math.min(useWindowDimensions().width - 2 * spacing.lg, MAX_ROW_WIDTH);
   const hiddenReportIds = useHiddenReportsStore((state) => state.reportIds);
   const query = useQuery({ ...createSnapshotQuery(spotId), subscribed: useIsFocused() });
@@ -53,7 +55,7 @@ export function WidgetStylePreviews({ kind, spotId, onAdd }: Props) {
   return (
     <View style={styles.previews}>
       {listPreviewSizes(rowWidth).map(({ style, ...size }) => (
-        <View key={style} style={[styles.preview, { width: size.width }]}>
+        <View key={style} style={[styles.preview, { width: isTextLarge ? rowWidth : size.width }]}>
           <View style={styles.caption}>
             <AppText variant="labelStrong" style={styles.styleName}>
               {t(`widgets.styles.${style}`)}

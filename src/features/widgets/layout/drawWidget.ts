@@ -1,7 +1,7 @@
 import type { Size, WidgetDrawing, WidgetElement } from '@/core/adapters/widgetHost/WidgetDrawing';
 import type { WidgetStyle, WidgetType } from '@/core/adapters/widgetHost/widgetTypes';
 import type { Localizer } from '@/core/i18n/localizer';
-import { type Language, locales } from '@/shared/locales';
+import { isRightToLeftLanguage, type Language, locales } from '@/shared/locales';
 import { MIN_TOUCH_SIZE, radii } from '@/shared/theme/tokens';
 
 import { layOutElements, type LayoutOptions } from './layOutElements';
@@ -19,8 +19,10 @@ const MAX_SCALE = 2;
 const HOME_SCREEN_CORNER_RADIUS = 22;
 
 export function getScriptOptions(language: Language): Omit<LayoutOptions, 'style'> {
-  const { script } = locales[language];
-  return { isRightToLeft: script === 'Arab', usesSerifHeadline: script === 'Latn' };
+  return {
+    isRightToLeft: isRightToLeftLanguage(language),
+    usesSerifHeadline: locales[language].script === 'Latn',
+  };
 }
 
 function scaleElement(element: WidgetElement, scale: number): WidgetElement {

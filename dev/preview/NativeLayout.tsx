@@ -1,0 +1,38 @@
+import { useCalendars, useLocales } from 'expo-localization';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { View } from 'react-native';
+
+import { resolveLocalizerOptions } from '@/core/i18n/localizer';
+import { useSettingsStore } from '@/core/storage/stores/settingsStore';
+import { isRightToLeftLanguage } from '@/shared/locales';
+
+// On a phone, a Text's `left` alignment is the start of the layout direction, and no icon shrinks.
+const NATIVE_LAYOUT_CSS = `
+  button { text-align: start; }
+  [dir='auto'][style*='text-align: left'] {
+    text-align: -webkit-match-parent !important;
+    text-align: match-parent !important;
+  }
+  svg { flex-shrink: 0; }
+`;
+
+type Props = { children: ReactNode };
+
+/** Makes the browser lay out `children` as a phone does, in the app's language and direction. */
+export function NativeLayout({ children }: Props) {
+  const { language } = resolveLocalizerOptions(useSettingsStore(), useLocales(), useCalendars());
+  const dir = isRightToLeftLanguage(language) ? 'rtl' : 'ltr';
+
+  // A Modal is a portal, so it inherits from the document.
+  useLayoutEffect(() => {
+    Object.assign(document.documentElement, { lang: language, dir });
+  }, [language, dir]);
+
+  // react-native-web resolves `start` and `end` from `dir`, which React Native's types lack.
+  return (
+    <View {...{ dir }} style={{ flex: 1 }}>
+      <style>{NATIVE_LAYOUT_CSS}</style>
+      {children}
+    </View>
+  );
+}
