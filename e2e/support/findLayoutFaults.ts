@@ -53,10 +53,19 @@ export function findLayoutFaults() {
     return element.scrollHeight - element.clientHeight > lineTolerance;
   }
 
+  /** Scroll content passes under other text, and a view with a shadow floats above it. */
+  function findLayer(element) {
+    const containers = listContainers(element, 'Y');
+    return (
+      containers.find((container) => getComputedStyle(container).boxShadow !== 'none') ??
+      containers.at(-1)
+    );
+  }
+
   function overlapsText(first, second) {
     const [a, b] = [first.box, second.box];
     return (
-      first.scrollContent === second.scrollContent &&
+      first.layer === second.layer &&
       Math.min(a.right, b.right) - Math.max(a.left, b.left) > TOLERANCE_PX &&
       Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > TOLERANCE_PX
     );
@@ -97,7 +106,7 @@ export function findLayoutFaults() {
   const texts = findVisibleElements('[dir="auto"]:not(input, textarea, :empty)').map((element) => ({
     element,
     box: measureText(element),
-    scrollContent: listContainers(element, 'Y').at(-1),
+    layer: findLayer(element),
   }));
 
   return [

@@ -89,7 +89,7 @@ test('empties the list when the extension no longer runs', async () => {
   act(() => focusManager.setFocused(true));
   await advanceTime();
 
-  expect(screen.queryByText('Your widgets')).not.toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'Your widgets' })).not.toBeOnTheScreen();
 });
 
 test('shows the steps for iOS, which has no pin request', () => {
