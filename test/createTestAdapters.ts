@@ -1,5 +1,5 @@
 import { nativeBackgroundTask } from '@/core/adapters/backgroundTask/nativeBackgroundTask';
-import { GoogleMapView } from '@/core/adapters/map/GoogleMapView';
+import { nativeMap } from '@/core/adapters/map/nativeMap';
 import {
   localNotificationScheduler,
   localPushGateway,
@@ -14,7 +14,7 @@ export function createTestAdapters() {
   return {
     faceDetector: { detectFaces: jest.fn(async () => []) },
     imageCodec: { ...fakeImageCodec },
-    map: { MapView: GoogleMapView },
+    map: nativeMap,
     backgroundTask: nativeBackgroundTask,
     notificationScheduler: localNotificationScheduler,
     pushGateway: localPushGateway,

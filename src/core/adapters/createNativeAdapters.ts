@@ -4,7 +4,7 @@ import type { Adapters } from './Adapters';
 import { nativeBackgroundTask } from './backgroundTask/nativeBackgroundTask';
 import { nativeFaceDetector } from './faceDetector/nativeFaceDetector';
 import { nativeImageCodec } from './imageCodec/nativeImageCodec';
-import { GoogleMapView } from './map/GoogleMapView';
+import { nativeMap } from './map/nativeMap';
 import { localNotificationScheduler, localPushGateway } from './notifications/localNotifications';
 import { nativePhotoStorage } from './photoStorage/nativePhotoStorage';
 import { nativeSecretStorage } from './secretStorage/nativeSecretStorage';
@@ -15,7 +15,7 @@ export function createNativeAdapters(): Adapters {
   return {
     faceDetector: nativeFaceDetector,
     imageCodec: nativeImageCodec,
-    map: { MapView: GoogleMapView },
+    map: nativeMap,
     backgroundTask: nativeBackgroundTask,
     notificationScheduler: localNotificationScheduler,
     pushGateway: localPushGateway,
