@@ -12,6 +12,14 @@ const FORMAT_VERSION_1 = {
   'enxuto.favourites': { spotIds: ['monsanto'] },
   'enxuto.hiddenReports': { reportIds: ['flagged'] },
   'enxuto.location': { preference: 'on', lastPosition: { lat: 38.7, lon: -9.1 } },
+  'enxuto.reportDraft': {
+    draft: {
+      spotId: 'monsanto',
+      values: { state: 'damp', tags: ['leaves'], note: 'Folhas.' },
+      photos: [{ path: 'ramp.jpg', width: 1600, height: 1200 }],
+      savedAt: 1815214200000,
+    },
+  },
   'enxuto.reportQueue': {
     queuedReports: [
       {

@@ -3,6 +3,7 @@ import { useDeviceStore } from './stores/deviceStore';
 import { useFavouritesStore } from './stores/favouritesStore';
 import { useHiddenReportsStore } from './stores/hiddenReportsStore';
 import { useLocationStore } from './stores/locationStore';
+import { useReportDraftStore } from './stores/reportDraftStore';
 import { useReportQueueStore } from './stores/reportQueueStore';
 import { useSettingsStore } from './stores/settingsStore';
 import { useWidgetStore } from './stores/widgetStore';
@@ -19,6 +20,7 @@ const persistedStores: PersistedStore[] = [
   useFavouritesStore,
   useHiddenReportsStore,
   useLocationStore,
+  useReportDraftStore,
   useReportQueueStore,
   useSettingsStore,
   useWidgetStore,

@@ -1,4 +1,5 @@
 import type { PhotoStorage } from '@/core/adapters/photoStorage/PhotoStorage';
+import { useReportDraftStore } from '@/core/storage/stores/reportDraftStore';
 import { useReportQueueStore } from '@/core/storage/stores/reportQueueStore';
 
 /**
@@ -15,8 +16,11 @@ export async function deleteUnqueuedPhotos(
   await Promise.allSettled(unqueuedPaths.map((path) => photoStorage.deletePhoto(path)));
 }
 
-/** Deletes every photo file outside the queue, so no report form may be open. */
+/** Deletes every photo file outside the queue and the stored draft, so no report form may be open. */
 export async function deleteOrphanedPhotos(photoStorage: PhotoStorage): Promise<void> {
+  // Read before the first await: a restored form deletes the stored draft when it mounts.
+  const draftPaths = new Set(useReportDraftStore.getState().draft?.photos.map(({ path }) => path));
   await photoStorage.deleteTemporaryFiles();
-  await deleteUnqueuedPhotos(await photoStorage.listPhotoPaths(), photoStorage);
+  const paths = (await photoStorage.listPhotoPaths()).filter((path) => !draftPaths.has(path));
+  await deleteUnqueuedPhotos(paths, photoStorage);
 }

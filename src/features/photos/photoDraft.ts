@@ -37,9 +37,12 @@ export type PhotoDraft = {
 
 const NO_FAILURES = { pickerFailure: null, isLimitExceeded: false, rejectedCount: 0 };
 
-export function createPhotoDraftStore(adapters: Adapters): StoreApi<PhotoDraft> {
+export function createPhotoDraftStore(
+  adapters: Adapters,
+  initialPhotos: BlurredPhoto[],
+): StoreApi<PhotoDraft> {
   const { photoStorage } = adapters;
-  const writtenPaths: string[] = [];
+  const writtenPaths = initialPhotos.map((photo) => photo.path);
   let isReleased = false;
 
   return createStore<PhotoDraft>((set, get) => {
@@ -110,7 +113,7 @@ export function createPhotoDraftStore(adapters: Adapters): StoreApi<PhotoDraft> 
 
     return {
       ...NO_FAILURES,
-      photos: [],
+      photos: initialPhotos,
       isBusy: false,
       progress: null,
       reviewIndex: null,
@@ -126,9 +129,12 @@ export function createPhotoDraftStore(adapters: Adapters): StoreApi<PhotoDraft> 
         set({ isLimitExceeded: false });
         replacePhoto(photo, null);
       },
-      releaseFiles: () => {
+      releaseFiles: async () => {
         isReleased = true;
-        return deleteUnqueuedPhotos(writtenPaths, photoStorage);
+        // A running action deletes them when it ends. If it never ends, the stored draft needs them.
+        if (!get().isBusy) {
+          await deleteUnqueuedPhotos(writtenPaths, photoStorage);
+        }
       },
     };
   });

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Send from 'lucide-react-native/icons/send';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { BlurProgress } from '@/features/photos/components/BlurProgress';
 import { PhotoField } from '@/features/photos/components/PhotoField';
 import { PhotoReview } from '@/features/photos/components/PhotoReview';
 import { usePhotoDraft } from '@/features/photos/hooks/usePhotoDraft';
+import type { PhotoSource } from '@/features/photos/photoPicker';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
@@ -23,6 +24,7 @@ import { UnsavedChangesGuard } from '@/shared/components/UnsavedChangesGuard';
 
 import { ReportFields } from './ReportFields';
 import { useReportSubmission } from '../hooks/useReportSubmission';
+import { deleteStoredDraft, getStoredDraft, storeDraft } from '../reportDraft';
 import { createReportFormSchema, type ReportFormValues } from '../reportFormSchema';
 
 type Props = { spot: Spot };
@@ -35,11 +37,19 @@ export function ReportForm({ spot }: Props) {
     mode: 'onChange',
   });
   const { isDirty, errors } = useFormState({ control: form.control });
-  const photoDraft = usePhotoDraft();
+  const [restoredDraft] = useState(() => getStoredDraft(spot.id));
+  const photoDraft = usePhotoDraft(restoredDraft?.photos);
   const { photos, progress, reviewIndex } = photoDraft;
   const { isPending, isError, isQueued, waitMinutes, submitReport } = useReportSubmission(spot.id);
   const isReviewing = reviewIndex !== null;
   const isFilled = isDirty || photos.length > 0 || progress !== null;
+
+  useEffect(() => {
+    if (restoredDraft) {
+      form.reset(restoredDraft.values, { keepDefaultValues: true });
+      deleteStoredDraft();
+    }
+  }, [form, restoredDraft]);
 
   // Navigation waits for this render, in which the guard no longer blocks it.
   useEffect(() => {
@@ -47,6 +57,12 @@ export function ReportForm({ spot }: Props) {
       router.dismissTo({ pathname: '/spot/[id]', params: { id: spot.id } });
     }
   }, [isQueued, spot.id]);
+
+  async function addPhotos(source: PhotoSource) {
+    storeDraft({ spotId: spot.id, values: form.getValues(), photos });
+    await photoDraft.addPhotos(source);
+    deleteStoredDraft();
+  }
 
   function submitValues(values: ReportFormValues) {
     submitReport({
@@ -65,7 +81,7 @@ export function ReportForm({ spot }: Props) {
           <ScreenHeader navigation="close" title={t('reports.formTitle')} subtitle={spot.name} />
           <ScreenContent>
             <ReportFields />
-            <PhotoField draft={photoDraft} />
+            <PhotoField draft={{ ...photoDraft, addPhotos }} />
           </ScreenContent>
           <ScreenFooter>
             {progress && <BlurProgress {...progress} />}
