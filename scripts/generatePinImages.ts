@@ -8,7 +8,7 @@ import { PIN_DIAMETERS } from '@/features/map/pinSizes';
 import { colors } from '@/shared/theme/tokens';
 
 const OUTPUT_DIRECTORY = 'assets/pins';
-const PIXEL_RATIOS = [2, 3];
+const PIXEL_RATIOS = [1, 2, 3];
 const OUTLINE_WIDTH = 1.5;
 const RING_WIDTH = 2;
 
@@ -28,7 +28,8 @@ function writeImage(name: string, width: number, height: number, content: string
       fitTo: { mode: 'zoom', value: pixelRatio },
       font: { loadSystemFonts: false },
     });
-    writeFileSync(`${OUTPUT_DIRECTORY}/${name}@${pixelRatio}x.png`, renderer.render().asPng());
+    const suffix = pixelRatio === 1 ? '' : `@${pixelRatio}x`;
+    writeFileSync(`${OUTPUT_DIRECTORY}/${name}${suffix}.png`, renderer.render().asPng());
   }
 }
 
