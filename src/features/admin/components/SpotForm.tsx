@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import Check from 'lucide-react-native/icons/check';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -11,6 +10,7 @@ import type { Spot } from '@/core/api/types';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { BasicSpotForm } from '@/features/suggestions/components/BasicSpotForm';
 import { Notice } from '@/shared/components/Notice';
+import { createResolver } from '@/shared/forms/createResolver';
 import { FormChoiceField } from '@/shared/forms/FormChoiceField';
 import { FormTextField } from '@/shared/forms/FormTextField';
 import { navigateBack } from '@/shared/navigation';
@@ -31,7 +31,7 @@ type Props = {
 /** Creates a spot, or edits, hides and restores `editedSpot`. It closes once `mutation` succeeds. */
 export function SpotForm({ title, defaultValues, mutation, editedSpot, suggestionNote }: Props) {
   const { t } = useLocalizer();
-  const form = useForm({ resolver: valibotResolver(createSpotSchema(t)), defaultValues });
+  const form = useForm({ resolver: createResolver(createSpotSchema(t)), defaultValues });
 
   // An effect runs after the render that lifts the UnsavedChangesGuard; onSuccess runs before it.
   useEffect(() => {

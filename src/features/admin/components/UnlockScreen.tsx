@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -17,6 +16,7 @@ import { ScreenContent } from '@/shared/components/ScreenContent';
 import { ScreenFooter } from '@/shared/components/ScreenFooter';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
 import { StatusMessage } from '@/shared/components/StatusMessage';
+import { createResolver } from '@/shared/forms/createResolver';
 import { FormTextField } from '@/shared/forms/FormTextField';
 import { RequestErrorNotice } from '@/shared/forms/RequestErrorNotice';
 
@@ -28,7 +28,7 @@ export function UnlockScreen({ isSecretRevoked }: Props) {
   const { t } = useLocalizer();
   const { secretStorage } = useAdapters();
   const form = useForm({
-    resolver: valibotResolver(
+    resolver: createResolver(
       v.object({ secret: v.pipe(v.string(), v.trim(), v.nonEmpty(t('forms.required'))) }),
     ),
     defaultValues: { secret: '' },

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -21,6 +20,7 @@ import { ScreenContent } from '@/shared/components/ScreenContent';
 import { ScreenFooter } from '@/shared/components/ScreenFooter';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
 import { UnsavedChangesGuard } from '@/shared/components/UnsavedChangesGuard';
+import { createResolver } from '@/shared/forms/createResolver';
 
 import { ReportFields } from './ReportFields';
 import { useReportSubmission } from '../hooks/useReportSubmission';
@@ -32,7 +32,7 @@ type Props = { spot: Spot };
 export function ReportForm({ spot }: Props) {
   const { t, language } = useLocalizer();
   const form = useForm<ReportFormValues>({
-    resolver: valibotResolver(createReportFormSchema(t)),
+    resolver: createResolver(createReportFormSchema(t)),
     defaultValues: { state: undefined, tags: [], note: '' },
     mode: 'onChange',
   });

@@ -3,7 +3,7 @@ import { useScrollToTop } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { useLocationStore } from '@/core/storage/stores/locationStore';
@@ -109,7 +109,7 @@ export function SpotListScreen() {
         ListEmptyComponent={renderEmptyState()}
         refreshControl={<PullToRefresh onRefresh={refetch} />}
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />

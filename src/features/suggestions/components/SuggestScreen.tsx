@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Send from 'lucide-react-native/icons/send';
@@ -11,6 +10,7 @@ import { Screen } from '@/shared/components/Screen';
 import { ScreenContent } from '@/shared/components/ScreenContent';
 import { ScreenFooter } from '@/shared/components/ScreenFooter';
 import { StatusMessage } from '@/shared/components/StatusMessage';
+import { createResolver } from '@/shared/forms/createResolver';
 import { FormTextField } from '@/shared/forms/FormTextField';
 import { navigateBack } from '@/shared/navigation';
 
@@ -25,7 +25,7 @@ export function SuggestScreen() {
   const initialPosition = parsePosition(`${lat} ${lon}`) ?? LISBON_CENTRE;
   const mutation = useSendSuggestion();
   const form = useForm({
-    resolver: valibotResolver(createSuggestionSchema(t)),
+    resolver: createResolver(createSuggestionSchema(t)),
     defaultValues: { ...createBasicSpotValues(initialPosition), note: '' },
   });
 
