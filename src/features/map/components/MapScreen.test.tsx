@@ -131,16 +131,17 @@ describe('suggesting a spot with an empty database', () => {
     fireEvent.press(getButton());
     await advanceTime();
 
-    expect(screen).toHavePathnameWithParams('/suggest?lat=38.65000&lon=-9.05000');
+    expect(screen).toHavePathnameWithParams('/suggest?lat=38.65000&lon=-9.05000&zoom=14.0');
   });
 
   test('starts at a long press', async () => {
     await renderMap(emptyRoutes);
+    await emitCameraChange({ lat: 38.65, lon: -9.05, zoom: 14 });
 
     fireEvent(screen.getByTestId('map'), 'longPress', createMapEvent({ lat: 38.6, lon: -9.2 }));
     await advanceTime();
 
-    expect(screen).toHavePathnameWithParams('/suggest?lat=38.60000&lon=-9.20000');
+    expect(screen).toHavePathnameWithParams('/suggest?lat=38.60000&lon=-9.20000&zoom=14.0');
   });
 });
 

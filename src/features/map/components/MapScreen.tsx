@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Camera } from '@/core/adapters/map/MapAdapter';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { useIsOnline } from '@/core/network/connectivity';
 import { LastUpdatedNotice } from '@/features/estimates/components/LastUpdatedNotice';
@@ -15,7 +16,6 @@ import { useSpots } from '@/features/spots/hooks/useSpots';
 import { Button } from '@/shared/components/Button';
 import { FixedPanel } from '@/shared/components/FixedPanel';
 import { IconButton } from '@/shared/components/IconButton';
-import type { Coordinate } from '@/shared/geography';
 import { colors, radii, spacing } from '@/shared/theme/tokens';
 
 import { DryCountCard } from './DryCountCard';
@@ -28,8 +28,11 @@ import { useMapCamera } from '../hooks/useMapCamera';
 import { useStartPoint } from '../hooks/useStartPoint';
 import { findNearestDry } from '../nearestDry';
 
-function openSuggestion({ lat, lon }: Coordinate): void {
-  router.push({ pathname: '/suggest', params: { lat: lat.toFixed(5), lon: lon.toFixed(5) } });
+function openSuggestion({ center: { lat, lon }, zoom }: Camera): void {
+  router.navigate({
+    pathname: '/suggest',
+    params: { lat: lat.toFixed(5), lon: lon.toFixed(5), zoom: zoom.toFixed(1) },
+  });
 }
 
 export function MapScreen() {
@@ -66,7 +69,7 @@ export function MapScreen() {
         selectedSpotId={nearestDry?.spot?.id}
         padding={{ top: headerHeight, bottom: footerHeight }}
         overlay={radar.status === 'ready' ? radar.frame : null}
-        onLongPress={openSuggestion}
+        onLongPress={(center) => openSuggestion({ ...camera, center })}
         onCameraChange={setCamera}
       />
       <FixedPanel>
@@ -92,7 +95,7 @@ export function MapScreen() {
             <IconButton
               icon={MapPinPlus}
               label={t('map.suggestSpot')}
-              onPress={() => openSuggestion(camera.center)}
+              onPress={() => openSuggestion(camera)}
             />
           </View>
         </View>
@@ -133,7 +136,7 @@ export function MapScreen() {
             <MapStatusCard
               status={status}
               onRetry={refetch}
-              onSuggest={() => openSuggestion(camera.center)}
+              onSuggest={() => openSuggestion(camera)}
             />
           )}
         </View>

@@ -6,14 +6,14 @@ import { FormTextField } from '@/shared/forms/FormTextField';
 
 import { PositionField } from './PositionField';
 
-type Props = { editedSpotId?: string };
+type Props = { editedSpotId?: string; initialZoom?: number };
 
 /** The fields of `createBasicSpotSchema`, which the suggestion form and the spot form share. */
-export function BasicSpotFields({ editedSpotId }: Props) {
+export function BasicSpotFields({ editedSpotId, initialZoom }: Props) {
   const { t } = useLocalizer();
   return (
     <>
-      <PositionField editedSpotId={editedSpotId} />
+      <PositionField editedSpotId={editedSpotId} initialZoom={initialZoom} />
       <FormTextField
         name="name"
         label={t('suggestions.name')}

@@ -23,6 +23,7 @@ type Props<Values extends BasicSpotValues, Fields> = {
   form: UseFormReturn<Values, unknown, Fields>;
   mutation: UseMutationResult<unknown, Error, NoInfer<Fields>>;
   editedSpotId?: string;
+  initialZoom?: number;
   /** The fields that follow the BasicSpotFields. */
   children: ReactNode;
 };
@@ -35,6 +36,7 @@ export function BasicSpotForm<Values extends BasicSpotValues, Fields>({
   form,
   mutation,
   editedSpotId,
+  initialZoom,
   children,
 }: Props<Values, Fields>) {
   const { t } = useLocalizer();
@@ -56,7 +58,7 @@ export function BasicSpotForm<Values extends BasicSpotValues, Fields>({
       <Screen>
         <ScreenHeader title={title} navigation="close" />
         <ScreenContent>
-          <BasicSpotFields editedSpotId={editedSpotId} />
+          <BasicSpotFields editedSpotId={editedSpotId} initialZoom={initialZoom} />
           {children}
         </ScreenContent>
         <ScreenFooter>

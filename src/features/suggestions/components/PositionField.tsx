@@ -14,16 +14,17 @@ import { PositionMap } from './PositionMap';
 import { formatPosition, isInRegion, LISBON_CENTRE, parsePosition } from '../position';
 import type { BasicSpotValues } from '../suggestionForm';
 
-type Props = { editedSpotId?: string };
+type Props = { editedSpotId?: string; initialZoom?: number };
 
 /** A pin and a text field that set the same value, so the position needs no gesture. */
-export function PositionField({ editedSpotId }: Props) {
+export function PositionField({ editedSpotId, initialZoom }: Props) {
   const { t } = useLocalizer();
   const { getValues, setValue, trigger } = useFormContext<BasicSpotValues>();
   const [pinPosition, setPinPosition] = useState(
     () => parsePosition(getValues('position')) ?? LISBON_CENTRE,
   );
   const [center, setCenter] = useState(pinPosition);
+  const [zoom, setZoom] = useState(initialZoom);
 
   // A pin outside the region is refused at once, before the other fields are filled in.
   useEffect(() => {
@@ -40,6 +41,7 @@ export function PositionField({ editedSpotId }: Props) {
     if (position && isInRegion(position)) {
       setPinPosition(position);
       setCenter(position);
+      setZoom(undefined);
     }
   }
 
@@ -49,6 +51,7 @@ export function PositionField({ editedSpotId }: Props) {
         <PositionMap
           position={pinPosition}
           center={center}
+          zoom={zoom}
           pinLabel={formatPosition(pinPosition)}
           onMove={handlePinMove}
         />

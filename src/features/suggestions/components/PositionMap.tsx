@@ -17,14 +17,21 @@ const WINDOW_HEIGHT_FRACTION = 0.28;
 
 type Props = {
   position: Coordinate;
-  /** The camera moves here whenever the latitude or longitude changes. */
+  /** The camera moves here whenever the latitude, longitude or `zoom` changes. */
   center: Coordinate;
+  zoom?: number;
   pinLabel: string;
   onMove?: (position: Coordinate) => void;
 };
 
 /** A framed street map that marks `position` among the existing spots. */
-export function PositionMap({ position, center: { lat, lon }, pinLabel, onMove }: Props) {
+export function PositionMap({
+  position,
+  center: { lat, lon },
+  zoom = STREET_ZOOM,
+  pinLabel,
+  onMove,
+}: Props) {
   const { t } = useLocalizer();
   const { MapView } = useAdapters().map;
   const { spots } = useSpots();
@@ -33,15 +40,15 @@ export function PositionMap({ position, center: { lat, lon }, pinLabel, onMove }
   const mapRef = useRef<MapHandle>(null);
 
   useEffect(() => {
-    mapRef.current?.moveCamera({ center: { lat, lon }, zoom: STREET_ZOOM }, { isAnimated });
-  }, [lat, lon, isAnimated]);
+    mapRef.current?.moveCamera({ center: { lat, lon }, zoom }, { isAnimated });
+  }, [lat, lon, zoom, isAnimated]);
 
   return (
     <MapView
       ref={mapRef}
       label={t('tabs.map')}
-      initialCamera={{ center: { lat, lon }, zoom: STREET_ZOOM }}
-      pins={createPins(spots, { hourOffset: 0, zoom: STREET_ZOOM, selectedSpotId: undefined }, t)}
+      initialCamera={{ center: { lat, lon }, zoom }}
+      pins={createPins(spots, { hourOffset: 0, zoom, selectedSpotId: undefined }, t)}
       locationPin={{ coordinate: position, label: pinLabel, onMove }}
       style={[styles.map, { height: Math.round(height * WINDOW_HEIGHT_FRACTION) }]}
     />

@@ -160,3 +160,13 @@ test('returns to the map without a question after sending', async () => {
 
   expect(screen).toHavePathname('/');
 });
+
+test.each([
+  ['17', 17],
+  ['9.5', 11],
+  ['near', 11],
+])('a link with the zoom %s opens the map at zoom %i', async (zoom, expectedZoom) => {
+  await renderApp(`/suggest?zoom=${zoom}`);
+
+  expect(screen.getByTestId('map').props.initialCamera.zoom).toBe(expectedZoom);
+});

@@ -19,9 +19,12 @@ import { LISBON_CENTRE, parsePosition } from '../position';
 import { useSendSuggestion } from '../queries';
 import { createBasicSpotValues, createSuggestionSchema } from '../suggestionForm';
 
+// The form's map starts at the main map's zoom, so that the user keeps the same landmarks.
+const MIN_INITIAL_ZOOM = 11;
+
 export function SuggestScreen() {
   const { t } = useLocalizer();
-  const { lat, lon } = useLocalSearchParams<{ lat?: string; lon?: string }>();
+  const { lat, lon, zoom } = useLocalSearchParams<{ lat?: string; lon?: string; zoom?: string }>();
   const initialPosition = parsePosition(`${lat} ${lon}`) ?? LISBON_CENTRE;
   const mutation = useSendSuggestion();
   const form = useForm({
@@ -52,6 +55,7 @@ export function SuggestScreen() {
       submitIcon={Send}
       form={form}
       mutation={mutation}
+      initialZoom={Math.max(Number(zoom) || 0, MIN_INITIAL_ZOOM)}
     >
       <FormTextField
         multiline
