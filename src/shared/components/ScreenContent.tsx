@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ScrollViewProps, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,14 +10,18 @@ import { PullToRefresh } from './PullToRefresh';
 // Keeps a focused field and its error clear of a ScreenFooter with a Notice above the keyboard.
 const KEYBOARD_OFFSET = 160;
 
-type Props = { onRefresh?: () => Promise<unknown>; children: ReactNode };
+type Props = Pick<ScrollViewProps, 'onScroll'> & {
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+};
 
-export function ScreenContent({ onRefresh, children }: Props) {
+export function ScreenContent({ onRefresh, onScroll, children }: Props) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
     >

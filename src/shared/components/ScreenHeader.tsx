@@ -14,13 +14,15 @@ import { IconButton } from './IconButton';
 type Props = {
   title?: string;
   subtitle?: string;
+  /** Replaces a title that has scrolled away with the content. Large text leaves no room for it. */
+  compactTitle?: string;
   /** `back` for a pushed screen, `close` for a form; tabs have neither. */
   navigation?: 'back' | 'close';
   /** Icon buttons at the end of the header. */
   children?: ReactNode;
 };
 
-export function ScreenHeader({ title, subtitle, navigation, children }: Props) {
+export function ScreenHeader({ title, subtitle, compactTitle, navigation, children }: Props) {
   const { t } = useLocalizer();
   const isTextLarge = useIsTextLarge();
   return (
@@ -33,6 +35,9 @@ export function ScreenHeader({ title, subtitle, navigation, children }: Props) {
           <AppText role="heading" variant={isTextLarge ? 'heading' : 'title'}>
             {title}
           </AppText>
+        )}
+        {compactTitle !== undefined && !isTextLarge && (
+          <AppText variant="bodyStrong">{compactTitle}</AppText>
         )}
         {subtitle !== undefined && (
           <AppText

@@ -12,7 +12,7 @@ import {
   NOW,
 } from '@test/factories';
 import { failWithNetworkError } from '@test/fakeApi';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 
 function renderSpot(estimate = createEstimate()) {
   return renderApp('/spot/monsanto', { routes: { 'GET /estimates': [estimate] } });
@@ -149,4 +149,27 @@ test('says so when a link names a removed spot', async () => {
   await renderApp('/spot/removed');
 
   expect(screen.getByText('This spot is no longer on the map.')).toBeOnTheScreen();
+});
+
+test('going back from a nearby spot returns to the first spot', async () => {
+  const spots = [createSpot(), createSpot({ id: 'campolide', name: 'Campolide' })];
+  await renderApp('/spot/monsanto', { routes: { 'GET /spots': spots } });
+
+  await pressButton(/^Campolide/);
+  await pressButton('Back');
+
+  expect(screen).toHavePathname('/spot/monsanto');
+});
+
+test.each([
+  [10, 0],
+  [200, 1],
+])('at scroll offset %i the header has %i short name', async (y, expectedCount) => {
+  await renderSpot();
+
+  fireEvent.scroll(screen.getByText('Skatepark de Monsanto'), {
+    nativeEvent: { contentOffset: { y } },
+  });
+
+  expect(screen.queryAllByText('Monsanto')).toHaveLength(expectedCount);
 });

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { FavouriteButton } from '@/features/favourites/components/FavouriteButton';
 import { ReportFooter } from '@/features/reports/components/ReportFooter';
@@ -13,19 +14,28 @@ import { SpotDetails } from './SpotDetails';
 import { SpotFallback } from './SpotFallback';
 import { useSpots } from '../hooks/useSpots';
 
+// The scroll offset at which the first line of the spot's name is under the header.
+const NAME_SCROLL_OFFSET = 40;
+
 export function SpotScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const queryClient = useQueryClient();
   const { status, spots, refetch } = useSpots();
   const spot = spots.find((candidate) => candidate.id === id);
+  const [isNameHidden, setIsNameHidden] = useState(false);
 
   return (
     <Screen>
-      <ScreenHeader navigation="back">
+      <ScreenHeader navigation="back" compactTitle={isNameHidden ? spot?.nameShort : undefined}>
         {spot && <PinToWidgetButton spotId={spot.id} />}
         {spot && <FavouriteButton spotId={spot.id} />}
       </ScreenHeader>
-      <ScreenContent onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <ScreenContent
+        onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+        onScroll={(event) =>
+          setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
+        }
+      >
         {!spot && (
           <>
             <SpotFallback status={status} onRetry={refetch} />
