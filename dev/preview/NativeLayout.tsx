@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { resolveLocalizerOptions } from '@/core/i18n/localizer';
 import { useSettingsStore } from '@/core/storage/stores/settingsStore';
 import { isRightToLeftLanguage } from '@/shared/locales';
+import { colors } from '@/shared/theme/tokens';
 
 // On a phone, a Text's `left` alignment is the start of the layout direction, and no icon shrinks.
+// Tab labels have the font of all other text, and a Switch keeps its `thumbColor` when it is on.
 const NATIVE_LAYOUT_CSS = `
   button { text-align: start; }
   [dir='auto'][style*='text-align: left'] {
@@ -14,6 +16,8 @@ const NATIVE_LAYOUT_CSS = `
     text-align: match-parent !important;
   }
   svg { flex-shrink: 0; }
+  [role='tab'] [dir] { font-family: -apple-system, BlinkMacSystemFont, Roboto, sans-serif !important; }
+  div:has(+ [role='switch']) { background-color: ${colors.text} !important; }
 `;
 
 type Props = { children: ReactNode };
