@@ -15,6 +15,7 @@ export function navigateBack(): void {
   }
 }
 
+/** Unlike `router.push`, `router.navigate` adds one screen for a double tap. */
 export function openSpot(spotId: string): void {
-  router.push({ pathname: '/spot/[id]', params: { id: spotId } });
+  router.navigate({ pathname: '/spot/[id]', params: { id: spotId } });
 }

@@ -26,7 +26,7 @@ export function reopenStoredDraft(): void {
     return;
   }
   if (Date.now() - draft.savedAt < MAX_DRAFT_AGE_MS) {
-    router.push({ pathname: '/spot/[id]/report', params: { id: draft.spotId } });
+    router.navigate({ pathname: '/spot/[id]/report', params: { id: draft.spotId } });
   } else {
     deleteStoredDraft();
   }

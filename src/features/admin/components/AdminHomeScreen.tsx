@@ -47,13 +47,13 @@ export function AdminHomeScreen() {
             <ButtonRow
               icon={Inbox}
               title={t('admin.suggestions.title')}
-              onPress={() => router.push('/admin/suggestions')}
+              onPress={() => router.navigate('/admin/suggestions')}
               badge={<PendingCountBadge count={suggestionCount} />}
             />
             <ButtonRow
               icon={Flag}
               title={t('admin.reports.title')}
-              onPress={() => router.push('/admin/reports')}
+              onPress={() => router.navigate('/admin/reports')}
               badge={<PendingCountBadge count={reportCount} />}
             />
           </RowGroup>
@@ -63,13 +63,13 @@ export function AdminHomeScreen() {
             <ButtonRow
               icon={MapPinPen}
               title={t('admin.spots.all')}
-              onPress={() => router.push('/admin/spots')}
+              onPress={() => router.navigate('/admin/spots')}
               badge={spotCount !== undefined && <Badge label={String(spotCount)} />}
             />
             <ButtonRow
               icon={MapPinPlus}
               title={t('admin.spots.add')}
-              onPress={() => router.push('/admin/spots/new')}
+              onPress={() => router.navigate('/admin/spots/new')}
             />
           </RowGroup>
         </Section>

@@ -17,7 +17,7 @@ export function AdminSetting() {
         icon={isUnlocked ? LockOpen : Lock}
         title={t('admin.tools')}
         description={t(isUnlocked ? 'admin.unlocked' : 'admin.locked')}
-        onPress={() => router.push('/admin')}
+        onPress={() => router.navigate('/admin')}
       />
     </RowGroup>
   );

@@ -25,7 +25,7 @@ import { QueryList } from './QueryList';
 import { useAdminSpots } from '../queries/spots';
 
 function openNewSpotForm(): void {
-  router.push('/admin/spots/new');
+  router.navigate('/admin/spots/new');
 }
 
 export function AdminSpotListScreen() {
@@ -82,7 +82,7 @@ function AdminSpotRow({ spot }: { spot: Spot }) {
           t(`spots.areas.${spot.area}`),
           t(`spots.surfaces.${spot.surface}`),
         ])}
-        onPress={() => router.push({ pathname: '/admin/spots/[id]', params: { id: spot.id } })}
+        onPress={() => router.navigate({ pathname: '/admin/spots/[id]', params: { id: spot.id } })}
         badge={spot.status !== 'active' && <Badge icon={EyeOff} label={t('admin.spots.hidden')} />}
       />
     </RowGroup>

@@ -50,7 +50,7 @@ export function ProviderSummaryCard() {
   const color = hasOutage ? colors.danger : colors.success;
   return (
     <Touchable
-      onPress={() => router.push('/admin/providers')}
+      onPress={() => router.navigate('/admin/providers')}
       style={[
         cardStyle,
         { borderColor: applyOpacity(color, 0.5), backgroundColor: applyOpacity(color, 0.08) },

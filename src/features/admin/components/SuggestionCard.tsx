@@ -57,7 +57,9 @@ export function SuggestionCard({ suggestion, isSelected, onSelect, onReject }: P
             <Button
               icon={Check}
               label={t('admin.suggestions.approve')}
-              onPress={() => router.push({ pathname: '/admin/suggestions/[id]', params: { id } })}
+              onPress={() =>
+                router.navigate({ pathname: '/admin/suggestions/[id]', params: { id } })
+              }
             />
           </CardActions>
         </View>

@@ -39,7 +39,7 @@ export function SettingsScreen() {
                   ? t('settings.systemLanguage')
                   : locales[settings.language].nativeName
               }
-              onPress={() => router.push('/settings/language')}
+              onPress={() => router.navigate('/settings/language')}
             />
           </RowGroup>
           <LocationSetting />
@@ -62,12 +62,12 @@ export function SettingsScreen() {
             <ButtonRow
               icon={ShieldCheck}
               title={t('privacy.title')}
-              onPress={() => router.push('/settings/privacy')}
+              onPress={() => router.navigate('/settings/privacy')}
             />
             <ButtonRow
               icon={Info}
               title={t('credits.title')}
-              onPress={() => router.push('/settings/credits')}
+              onPress={() => router.navigate('/settings/credits')}
             />
           </RowGroup>
         </Section>

@@ -4,7 +4,7 @@ import { useLocationStore } from '@/core/storage/stores/locationStore';
 import { setDevicePosition } from '@test/device';
 import { createEstimate, createSpot } from '@test/factories';
 import { createErrorResponse, createPendingPromise } from '@test/fakeApi';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 
 const spots = [
   createSpot({ id: 'geracoes', name: 'Parque das Gerações', area: 'coast', lon: -9.38 }),
@@ -113,4 +113,16 @@ test('loads the spots on retry after a failure', async () => {
   await advanceTime();
 
   expect(getListedNames()).toHaveLength(3);
+});
+
+test('a double tap on a row opens the spot once', async () => {
+  await renderApp('/spots', { routes });
+  const row = screen.getByRole('button', { name: /^Campolide/ });
+
+  fireEvent.press(row);
+  fireEvent.press(row);
+  await advanceTime();
+  await pressButton('Back');
+
+  expect(screen).toHavePathname('/spots');
 });

@@ -12,7 +12,7 @@ export function PinToWidgetButton({ spotId }: Props) {
 
   function pinSpot() {
     useWidgetStore.setState({ pinnedSpotId: spotId });
-    router.push('/widgets');
+    router.navigate('/widgets');
   }
 
   return <IconButton icon={LayoutGrid} label={t('widgets.pin')} onPress={pinSpot} />;
