@@ -19,6 +19,7 @@ import type { Coordinate } from '@/shared/geography';
 import { colors } from '@/shared/theme/tokens';
 
 import { Basemap } from './Basemap';
+import { PreviewPin } from './PreviewPin';
 import { usePointerGestures } from './usePointerGestures';
 
 const CAMERA_IDLE_MS = 50;
@@ -124,15 +125,7 @@ export function PreviewMapView({
         <Basemap zoom={camera.zoom} getScreenPoint={getScreenPoint} />
         {renderOverlay()}
         {pins.map((pin) => (
-          <button
-            key={pin.id}
-            data-testid={`pin-${pin.id}`}
-            aria-label={pin.label}
-            onClick={() => onPinPress?.(pin.id)}
-            style={{ ...getPositionStyle(pin), ...pinStyle }}
-          >
-            <Image source={pin.image} />
-          </button>
+          <PreviewPin key={pin.id} {...pin} {...getScreenPoint(pin)} onPress={onPinPress} />
         ))}
         {locationPin && (
           <div
@@ -159,13 +152,4 @@ const mapStyle: CSSProperties = {
   cursor: 'grab',
   touchAction: 'none',
   userSelect: 'none',
-};
-
-const pinStyle: CSSProperties = {
-  translate: '-50% -50%',
-  padding: 0,
-  border: 0,
-  borderRadius: '50%',
-  background: 'none',
-  cursor: 'pointer',
 };

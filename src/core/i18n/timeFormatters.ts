@@ -2,6 +2,7 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { getLisbonDayOffset, LISBON_TIME_ZONE } from '@/core/time/lisbonTime';
+import { memoizeFunction } from '@/shared/memoize';
 
 import type { Translator } from './translator';
 
@@ -27,7 +28,9 @@ export function createTimeFormatters(
   function createFormatter(options: Intl.DateTimeFormatOptions): (timestamp: number) => string {
     const format = new Intl.DateTimeFormat(intlLocale, { ...options, timeZone: LISBON_TIME_ZONE });
     // Some ICU versions put a narrow no-break space before "PM", which the headline font lacks.
-    return (timestamp) => format.format(timestamp).replaceAll('\u202f', ' ');
+    return memoizeFunction((timestamp: number) =>
+      format.format(timestamp).replaceAll('\u202f', ' '),
+    );
   }
 
   const formatClockTime = uses24HourClock

@@ -1,4 +1,6 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
+import { memoizeFunction } from '@/shared/memoize';
 
 export const LISBON_TIME_ZONE = 'Europe/Lisbon';
 
@@ -11,18 +13,26 @@ const wallClockFormat = new Intl.DateTimeFormat('en-US', {
   hourCycle: 'h23',
 });
 
-function readWallClock(timestamp: number): { dayIndex: number; hour: number } {
-  const fields = wallClockFormat.format(timestamp).split(/\D+/).map(Number);
+// Each Intl call crosses into native code under Hermes, and all spots share the same hours.
+const readWallClock = memoizeFunction((epochHour: number) => {
+  const fields = wallClockFormat
+    .format(epochHour * millisecondsInHour)
+    .split(/\D+/)
+    .map(Number);
   const [month, day, year, hour] = fields as [number, number, number, number];
   return { dayIndex: Date.UTC(year, month - 1, day) / millisecondsInDay, hour };
+});
+
+function getWallClock(timestamp: number): { dayIndex: number; hour: number } {
+  return readWallClock(Math.floor(timestamp / millisecondsInHour));
 }
 
 /** The hour from 0 to 23 that a clock in Lisbon shows at `timestamp`. */
 export function getLisbonHour(timestamp: number): number {
-  return readWallClock(timestamp).hour;
+  return getWallClock(timestamp).hour;
 }
 
 /** Lisbon calendar days from `now` to `timestamp`: 0 is today, 1 tomorrow and -1 yesterday. */
 export function getLisbonDayOffset(timestamp: number, now: number): number {
-  return readWallClock(timestamp).dayIndex - readWallClock(now).dayIndex;
+  return getWallClock(timestamp).dayIndex - getWallClock(now).dayIndex;
 }
