@@ -9,6 +9,7 @@ import { colors } from '@/shared/theme/tokens';
 
 // On a phone, a Text's `left` alignment is the start of the layout direction, and no icon shrinks.
 // Tab labels have the font of all other text, and a Switch keeps its `thumbColor` when it is on.
+// A multiline TextInput grows with its text.
 const NATIVE_LAYOUT_CSS = `
   button { text-align: start; }
   [dir='auto'][style*='text-align: left'] {
@@ -16,6 +17,7 @@ const NATIVE_LAYOUT_CSS = `
     text-align: match-parent !important;
   }
   svg { flex-shrink: 0; }
+  textarea { field-sizing: content; }
   [role='tab'] [dir] { font-family: -apple-system, BlinkMacSystemFont, Roboto, sans-serif !important; }
   div:has(+ [role='switch']) { background-color: ${colors.text} !important; }
 `;

@@ -9,6 +9,7 @@ import { DevelopmentApp } from '../DevelopmentApp';
 import { emulateFontScale } from './emulateFontScale';
 import { NativeLayout } from './NativeLayout';
 import { FakePushGateway } from '../stand-ins/FakePushGateway';
+import { PinImageCache } from '../stand-ins/map/PinImageCache';
 
 const pushGateway = new FakePushGateway();
 // Call `emitTestMessage()` in the browser's console.
@@ -25,5 +26,6 @@ registerHeadlessTasks(adapters);
 registerRootComponent(() => (
   <NativeLayout>
     <DevelopmentApp adapters={adapters} />
+    <PinImageCache />
   </NativeLayout>
 ));
