@@ -9,6 +9,7 @@ import type { SpotWithCondition } from '@/features/spots/hooks/useSpots';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { SkeletonBlock } from '@/shared/components/Skeleton';
+import { SplitLine } from '@/shared/components/SplitLine';
 import { colors, radii, spacing } from '@/shared/theme/tokens';
 
 import { hasReportRing } from '../pins';
@@ -43,24 +44,26 @@ export function DryCountCard({ spots, hourOffset }: Props) {
 
   return (
     <Card style={styles.card}>
-      {spots.length === 0 ? (
-        <SkeletonBlock width={140} height={28} />
-      ) : (
-        <AppText role="heading" variant="heading">
-          {formatDryCount(spots, hourOffset, t)}
-        </AppText>
-      )}
+      <SplitLine>
+        {spots.length === 0 ? (
+          <SkeletonBlock width={140} height={28} />
+        ) : (
+          <AppText role="heading" variant="heading">
+            {formatDryCount(spots, hourOffset, t)}
+          </AppText>
+        )}
+        {spots.some((spot) => hasReportRing(spot.condition, 0)) && (
+          <LegendItem label={t('map.reported')}>
+            <View style={styles.ring} />
+          </LegendItem>
+        )}
+      </SplitLine>
       <View style={styles.legend}>
         {legendStates.map((state) => (
           <LegendItem key={state} label={t(`states.${state}`)}>
             <StateBadge state={state} size={SYMBOL_SIZE} />
           </LegendItem>
         ))}
-        {spots.some((spot) => hasReportRing(spot.condition, 0)) && (
-          <LegendItem label={t('map.reported')}>
-            <View style={styles.ring} />
-          </LegendItem>
-        )}
       </View>
     </Card>
   );
