@@ -28,6 +28,8 @@ async function visitMap({ page, spot, getControl, getText, pressControl, visitSt
   await visitSheet('unsaved changes');
   await pressControl('suggestions.send');
   await visitState('suggestion sent', getText('suggestions.sentMessage'));
+  await page.evaluate('emitTestMessage()');
+  await visitState('message banner', getControl('common.close'));
 }
 
 async function visitSpots({
@@ -106,9 +108,6 @@ async function visitSettings({
   }
   await pressControl('settings.clearData');
   await visitSheet('clear local data');
-  await page.evaluate('emitTestMessage()');
-  await visitState('message banner', getControl('common.close'));
-  await pressControl('common.close');
 
   await pressControl('admin.tools');
   await pressControl('admin.unlock');

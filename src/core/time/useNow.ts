@@ -5,7 +5,7 @@ import { subscribeToForeground } from '@/core/network/connectivity';
 
 const POLL_INTERVAL_MS = 5_000;
 
-function getStartOfMinute(): number {
+export function getStartOfMinute(): number {
   return Math.floor(Date.now() / millisecondsInMinute) * millisecondsInMinute;
 }
 

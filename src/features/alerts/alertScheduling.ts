@@ -5,6 +5,7 @@ import type { Spot } from '@/core/api/types';
 import { getCurrentLocalizer } from '@/core/i18n/localizer';
 import { hydratePersistedStores } from '@/core/storage/persistedStores';
 import { type DryAlert, useAlertsStore } from '@/core/storage/stores/alertsStore';
+import { getStartOfMinute } from '@/core/time/useNow';
 import { estimatesQuery } from '@/features/estimates/queries';
 import { spotsQuery } from '@/features/spots/queries';
 
@@ -42,7 +43,8 @@ function createMessage(spot: Spot, { notifyAt, dryUntil }: AlertWindow): PushMes
 async function scheduleAlert(scheduler: NotificationScheduler, spot: Spot): Promise<void> {
   const estimates = queryClient.getQueryData(estimatesQuery.queryKey);
   const estimate = estimates?.find((candidate) => candidate.spotId === spot.id);
-  const alertWindow = estimate ? findAlertWindow(estimate, Date.now()) : null;
+  // At the precision of `useNow`, an alert that fires at once also leaves the screens at once.
+  const alertWindow = estimate ? findAlertWindow(estimate, getStartOfMinute()) : null;
   if (alertWindow) {
     await scheduler.scheduleNotification(createMessage(spot, alertWindow), alertWindow.notifyAt);
   } else {

@@ -10,7 +10,9 @@ import { createTestAdapters } from '@test/createTestAdapters';
 import { createEstimate, MINUTE_MS, NOW } from '@test/factories';
 import { failWithNetworkError, installFakeApi } from '@test/fakeApi';
 import { notificationCenter } from '@test/fakeNotifications';
+import { pressControl } from '@test/forms';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { createReport } from '@test/reports';
 
 const NOON = Date.parse('2027-07-10T12:00+01:00');
 const dryAtNoon = {
@@ -123,6 +125,40 @@ describe('an active alert', () => {
     expect(screen.getByText('Waiting for two dry hours in the forecast')).toBeOnTheScreen();
   });
 
+  test.each([
+    [/^Dry/, []],
+    [/^Puddles/, ['monsanto']],
+  ])("after the user's own report of %s, leaves %j scheduled", async (stateName, expectedIds) => {
+    const { api } = await renderWithAlert('/spot/monsanto/report');
+    api.routes['POST /reports'] = createReport();
+
+    await pressControl(stateName, 'radio');
+    await pressControl('Send report');
+
+    expect(Object.keys(notificationCenter.pendingRequests)).toEqual(expectedIds);
+  });
+
+  test('leaves the list at once when the spot is already dry', async () => {
+    useAlertsStore.setState({ alerts: [{ spotId: 'monsanto', notifyAt: NOON }] });
+
+    await renderApp('/favourites');
+
+    expect(screen.queryByText(/^We’ll tell you/)).toBeNull();
+  });
+
+  test.each([
+    [['damp', 'dry', 'damp', 'dry'], 1],
+    [['damp', 'dry'], 0],
+  ])('with the states %j shows %i note on skipped windows', async (states, expectedCount) => {
+    await renderApp('/spot/monsanto', {
+      routes: { 'GET /estimates': [createEstimate({ states })] },
+    });
+
+    await pressControl('Tell me when it’s dry');
+
+    expect(screen.queryAllByText(/^No alerts at night/)).toHaveLength(expectedCount);
+  });
+
   test('is cancelled when its spot is removed', async () => {
     const { api } = await renderWithAlert('/favourites');
 
@@ -196,6 +232,15 @@ describe('a notification', () => {
     await renderApp('/spots');
 
     expect(screen).toHavePathname('/spot/monsanto');
+  });
+
+  test('stops covering the header after 12 seconds', async () => {
+    await renderApp('/spots');
+    act(() => notificationCenter.emitReceived(notification));
+
+    await advanceTime(12_000);
+
+    expect(screen.queryByText('Dry in Monsanto')).toBeNull();
   });
 
   test('appears as a banner in the foreground, which opens its spot', async () => {

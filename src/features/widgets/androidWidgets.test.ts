@@ -106,7 +106,7 @@ describe('text', () => {
   test.each([
     ['StatusSmall', ['Damp', 'Dry by 15:00', 'Updated 11:05']],
     ['DryTimeSmall', ['Dry by', '15:00']],
-    ['RainMedium', ['Rain at 19:00', '4.1 mm in 12 h', 'Now', '14:00', '17:00', '20:00']],
+    ['RainMedium', ['Rain at 19:00', '4.1 mm over 12 h', 'Now', '14:00', '17:00', '20:00']],
     ['PhotoSmall', ['No photo yet', 'Damp · Dry by 15:00', 'Updated 11:05']],
     ['EverythingMedium', ['Damp · Dry by 15:00', 'Now', '17:00', '23:00', '05:00']],
   ])('%s follows the 24-hour switch of an en-US phone', async (widgetName, expectedTexts) => {

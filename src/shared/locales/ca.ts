@@ -495,6 +495,7 @@ export const ca: Translations = {
     cancel: 'Cancel·la l’alerta',
     scheduled: 'T’avisarem cap a les %{time}',
     waiting: 'Esperant dues hores seques a la previsió',
+    postponed: 'No avisem de nit ni per estones seques curtes',
     error: 'No s’ha pogut crear l’alerta. Torna-ho a provar.',
     deniedTitle: 'Les notificacions estan desactivades',
     deniedMessage:

@@ -489,6 +489,7 @@ export const cs: Translations = {
     cancel: 'Zrušit upozornění',
     scheduled: 'Dáme ti vědět kolem %{time}',
     waiting: 'Čekáme na dvě suché hodiny v předpovědi',
+    postponed: 'V noci a při krátkém suchu neupozorňujeme',
     error: 'Upozornění se nepodařilo nastavit. Zkus to znovu.',
     deniedTitle: 'Oznámení jsou vypnutá',
     deniedMessage: 'Ať víš, kdy spot uschne, povol aplikaci Enxuto oznámení v nastavení telefonu.',

@@ -482,6 +482,7 @@ export const da: Translations = {
     cancel: 'Annuller varsel',
     scheduled: 'Vi siger til omkring kl. %{time}',
     waiting: 'Venter på to tørre timer i prognosen',
+    postponed: 'Ingen varsler om natten eller ved korte tørre perioder',
     error: 'Kunne ikke oprette varslet. Prøv igen.',
     deniedTitle: 'Notifikationer er slået fra',
     deniedMessage:

@@ -487,6 +487,7 @@ export const de: Translations = {
     cancel: 'Alarm löschen',
     scheduled: 'Alarm geplant für ca. %{time}',
     waiting: 'Wartet auf zwei trockene Stunden in der Prognose',
+    postponed: 'Kein Alarm nachts oder bei kurzen Trockenphasen',
     error: 'Der Alarm ließ sich nicht stellen. Versuch es noch mal.',
     deniedTitle: 'Mitteilungen sind aus',
     deniedMessage:

@@ -461,7 +461,7 @@ export const en = {
       rainLater: 'Rain ~%{time}',
       rainPossible: 'Rain possible',
       noRain: 'No rain ahead',
-      rainTotal: '%{amount} in 12 h',
+      rainTotal: '%{amount} over 12 h',
       updated: 'Updated %{time}',
       reported: 'Reported %{time}',
       noPhoto: 'No photo yet',
@@ -481,6 +481,7 @@ export const en = {
     cancel: 'Cancel alert',
     scheduled: 'We’ll tell you around %{time}',
     waiting: 'Waiting for two dry hours in the forecast',
+    postponed: 'No alerts at night or for short dry spells',
     error: 'Couldn’t set the alert. Try again.',
     deniedTitle: 'Notifications are off',
     deniedMessage:

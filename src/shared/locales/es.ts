@@ -495,6 +495,7 @@ export const es: Translations = {
     cancel: 'Cancelar alerta',
     scheduled: 'Te avisaremos sobre las %{time}',
     waiting: 'Esperando dos horas secas en la previsión',
+    postponed: 'No avisamos de noche ni por ratos secos cortos',
     error: 'No se pudo crear la alerta. Vuelve a intentarlo.',
     deniedTitle: 'Las notificaciones están desactivadas',
     deniedMessage:

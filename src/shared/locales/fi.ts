@@ -481,6 +481,7 @@ export const fi: Translations = {
     cancel: 'Peru hälytys',
     scheduled: 'Kerromme noin klo %{time}',
     waiting: 'Odotetaan ennusteeseen kahta kuivaa tuntia',
+    postponed: 'Ei hälytyksiä yöllä eikä lyhyistä kuivista jaksoista',
     error: 'Hälytystä ei voitu asettaa. Yritä uudelleen.',
     deniedTitle: 'Ilmoitukset ovat pois päältä',
     deniedMessage:

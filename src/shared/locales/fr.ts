@@ -495,6 +495,7 @@ export const fr: Translations = {
     cancel: 'Annuler l’alerte',
     scheduled: 'Alerte prévue pour %{time} environ',
     waiting: 'En attente de deux heures sèches dans les prévisions',
+    postponed: 'Pas d’alerte la nuit ni pour un court créneau sec',
     error: 'Impossible de créer l’alerte. Réessaie.',
     deniedTitle: 'Les notifications sont désactivées',
     deniedMessage:

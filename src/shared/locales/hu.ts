@@ -484,6 +484,7 @@ export const hu: Translations = {
     cancel: 'Riasztás törlése',
     scheduled: 'Szólunk %{time} körül',
     waiting: 'Két száraz órára várunk az előrejelzésben',
+    postponed: 'Éjjel és rövid száraz időszakra nincs riasztás',
     error: 'Nem sikerült beállítani a riasztást. Próbáld újra.',
     deniedTitle: 'Az értesítések ki vannak kapcsolva',
     deniedMessage:

@@ -491,6 +491,7 @@ export const it: Translations = {
     cancel: 'Annulla avviso',
     scheduled: 'Ti avvisiamo verso le %{time}',
     waiting: 'In attesa di due ore asciutte nelle previsioni',
+    postponed: 'Niente avvisi di notte o se resta asciutto per poco',
     error: 'Impossibile impostare l’avviso. Riprova.',
     deniedTitle: 'Le notifiche sono disattivate',
     deniedMessage:

@@ -470,6 +470,7 @@ export const ja: Translations = {
     cancel: 'アラートを解除',
     scheduled: '%{time}頃にお知らせします',
     waiting: '2時間ドライが続く予報を待っています',
+    postponed: '夜間や短時間のドライは通知しません',
     error: 'アラートを設定できませんでした。もう一度お試しください。',
     deniedTitle: '通知がオフです',
     deniedMessage:

@@ -469,6 +469,7 @@ export const ko: Translations = {
     cancel: '알림 취소',
     scheduled: '%{time}쯤 알려 드릴게요',
     waiting: '2시간 연속 마른 예보를 기다리는 중',
+    postponed: '밤이거나 잠깐만 마를 때는 알리지 않아요',
     error: '알림을 설정하지 못했어요. 다시 시도하세요.',
     deniedTitle: '알림이 꺼져 있어요',
     deniedMessage: '스팟이 말랐을 때 소식을 받으려면 휴대폰 설정에서 Enxuto 알림을 허용하세요.',

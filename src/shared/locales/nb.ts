@@ -482,6 +482,7 @@ export const nb: Translations = {
     cancel: 'Avbryt varsel',
     scheduled: 'Vi sier fra rundt kl. %{time}',
     waiting: 'Venter på to tørre timer i prognosen',
+    postponed: 'Ingen varsler om natten eller ved korte tørre perioder',
     error: 'Kunne ikke opprette varselet. Prøv igjen.',
     deniedTitle: 'Varslinger er av',
     deniedMessage:

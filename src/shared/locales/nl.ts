@@ -483,6 +483,7 @@ export const nl: Translations = {
     cancel: 'Seintje annuleren',
     scheduled: 'Seintje gepland voor ca. %{time}',
     waiting: 'Wacht op twee droge uren in de verwachting',
+    postponed: 'Geen seintje ’s nachts of als het maar kort droog is',
     error: 'Kon het seintje niet instellen. Probeer het opnieuw.',
     deniedTitle: 'Pushmeldingen staan uit',
     deniedMessage:

@@ -501,6 +501,7 @@ export const pl: Translations = {
     cancel: 'Anuluj alert',
     scheduled: 'Damy znać około %{time}',
     waiting: 'Czekamy na dwie suche godziny w prognozie',
+    postponed: 'Bez alertów w nocy i gdy sucho jest tylko chwilę',
     error: 'Nie udało się ustawić alertu. Spróbuj ponownie.',
     deniedTitle: 'Powiadomienia są wyłączone',
     deniedMessage:

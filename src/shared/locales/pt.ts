@@ -484,6 +484,7 @@ export const pt: Translations = {
     cancel: 'Cancelar alerta',
     scheduled: 'Avisamos-te por volta das %{time}',
     waiting: 'À espera de duas horas secas na previsão',
+    postponed: 'Não avisamos de noite nem se secar por pouco tempo',
     error: 'Não foi possível criar o alerta. Tenta de novo.',
     deniedTitle: 'As notificações estão desligadas',
     deniedMessage:

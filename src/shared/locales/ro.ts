@@ -492,6 +492,7 @@ export const ro: Translations = {
     cancel: 'Anulează alerta',
     scheduled: 'Te anunțăm pe la %{time}',
     waiting: 'Așteptăm două ore uscate în prognoză',
+    postponed: 'Fără alerte noaptea sau dacă e uscat doar puțin timp',
     error: 'Alerta nu s-a putut seta. Încearcă din nou.',
     deniedTitle: 'Notificările sunt oprite',
     deniedMessage:

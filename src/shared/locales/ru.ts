@@ -498,6 +498,7 @@ export const ru: Translations = {
     cancel: 'Отменить оповещение',
     scheduled: 'Сообщим около %{time}',
     waiting: 'Ждём двух сухих часов в прогнозе',
+    postponed: 'Не оповещаем ночью и если сухо ненадолго',
     error: 'Не удалось включить оповещение. Попробуй снова.',
     deniedTitle: 'Уведомления выключены',
     deniedMessage:

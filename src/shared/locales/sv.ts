@@ -483,6 +483,7 @@ export const sv: Translations = {
     cancel: 'Avsluta bevakning',
     scheduled: 'Vi säger till ungefär %{time}',
     waiting: 'Väntar på två torra timmar i prognosen',
+    postponed: 'Inga aviseringar på natten eller vid korta torra perioder',
     error: 'Det gick inte att starta bevakningen. Försök igen.',
     deniedTitle: 'Notiser är av',
     deniedMessage:

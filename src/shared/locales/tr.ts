@@ -481,6 +481,7 @@ export const tr: Translations = {
     cancel: 'Uyarıyı iptal et',
     scheduled: 'Sana %{time} civarında haber vereceğiz',
     waiting: 'Hava tahmininde iki kuru saat çıkmasını bekliyoruz',
+    postponed: 'Gece ve kısa kuru aralıklarda uyarı gelmez',
     error: 'Uyarı kurulamadı. Tekrar dene.',
     deniedTitle: 'Bildirimler kapalı',
     deniedMessage:

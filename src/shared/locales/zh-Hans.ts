@@ -466,6 +466,7 @@ export const zhHans: Translations = {
     cancel: '取消提醒',
     scheduled: '将在%{time}左右提醒你',
     waiting: '正在等待预报出现连续两小时干燥',
+    postponed: '夜间或短暂干燥时不提醒',
     error: '无法设置提醒，请重试。',
     deniedTitle: '通知已关闭',
     deniedMessage: '想在场地变干时收到提醒，请在手机设置中允许 Enxuto 发送通知。',

@@ -4,6 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Moon from 'lucide-react-native/icons/moon';
 
 import { useAdapters } from '@/core/adapters/useAdapters';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
@@ -38,9 +39,12 @@ export function AlertControl({ spot }: Props) {
   });
 
   if (alert) {
+    const { outlook } = spot.condition;
+    const isPostponed = outlook.kind === 'drying' && alert.notifyAt !== outlook.dryAt;
     return (
       <>
         <IconText icon={BellRing} text={describeAlert(alert, now, localizer)} />
+        {isPostponed && <IconText icon={Moon} text={t('alerts.postponed')} />}
         <Button
           variant="secondary"
           icon={BellOff}

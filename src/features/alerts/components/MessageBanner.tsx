@@ -13,6 +13,9 @@ import { colors, spacing } from '@/shared/theme/tokens';
 
 import { AlertRow } from './AlertRow';
 
+// The banner covers the screen's header. The message stays in the system's notification list.
+const DISPLAY_DURATION_MS = 12_000;
+
 /** Shows a message that arrives while the app is open, and opens the spot of a tapped one. */
 export function MessageBanner() {
   const { t } = useLocalizer();
@@ -33,6 +36,13 @@ export function MessageBanner() {
       }),
     [pushGateway],
   );
+
+  useEffect(() => {
+    if (message) {
+      const timeout = setTimeout(() => setMessage(null), DISPLAY_DURATION_MS);
+      return () => clearTimeout(timeout);
+    }
+  }, [message]);
 
   if (!message) {
     return null;

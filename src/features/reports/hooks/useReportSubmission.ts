@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { useReportQueueStore } from '@/core/storage/stores/reportQueueStore';
 import { useNow } from '@/core/time/useNow';
+import { useAlertCancellation } from '@/features/alerts/hooks/useAlertCancellation';
 
 import { useQueueFlush } from './useQueueFlush';
 import { getWaitMinutes } from '../reportInterval';
@@ -22,15 +23,20 @@ export function useReportSubmission(spotId: string): ReportSubmission {
   const now = useNow();
   const waitMinutes = useReportQueueStore((state) => getWaitMinutes(state, spotId, now));
   const flushQueue = useQueueFlush();
+  const cancelAlert = useAlertCancellation(spotId);
   // After a double press, the mutation's own result is that of the refused second call.
   const [isQueued, setIsQueued] = useState(false);
   const { mutate, isPending, isError } = useMutation({
     mutationFn: enqueueReport,
-    onSuccess: (isAccepted) => {
+    onSuccess: (isAccepted, { state }) => {
       const { Success, Warning } = Haptics.NotificationFeedbackType;
       void Haptics.notificationAsync(isAccepted ? Success : Warning);
       if (isAccepted) {
         setIsQueued(true);
+        // Otherwise the user's own report would trigger their dry alert.
+        if (state === 'dry') {
+          cancelAlert();
+        }
         flushQueue();
       }
     },
