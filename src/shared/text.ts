@@ -7,3 +7,8 @@ export function countCodePoints(text: string): number {
 export function joinDetails(parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Prevents a line break inside "48 h" or "10:00 PM". */
+export function bindUnits(text: string): string {
+  return text.replace(/(\d) (\S{1,2})(?= |$)/g, '$1\u00a0$2');
+}

@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/shared/theme/tokens';
@@ -11,14 +14,16 @@ import { PullToRefresh } from './PullToRefresh';
 const KEYBOARD_OFFSET = 160;
 
 type Props = Pick<ScrollViewProps, 'onScroll'> & {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 };
 
-export function ScreenContent({ onRefresh, onScroll, children }: Props) {
+export function ScreenContent({ ref, onRefresh, onScroll, children }: Props) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       onScroll={onScroll}

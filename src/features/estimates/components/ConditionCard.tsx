@@ -11,11 +11,12 @@ import { cardStyle } from '@/shared/components/Card';
 import { IconText } from '@/shared/components/IconText';
 import type { Coordinate } from '@/shared/geography';
 import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
+import { bindUnits } from '@/shared/text';
 import { applyOpacity, colors, spacing } from '@/shared/theme/tokens';
 
 import { StateBadge } from './StateBadge';
 import type { Condition } from '../condition';
-import { getNextSunset } from '../daylight';
+import { findUpcomingSunset } from '../daylight';
 import { formatHeadline, formatOutlookDetail } from '../outlookText';
 
 type Props = { condition: Condition; position: Coordinate; children?: ReactNode };
@@ -29,8 +30,10 @@ export function ConditionCard({ condition, position, children }: Props) {
 
   const sentences = [formatOutlookDetail(condition, now, localizer)];
   if (state === 'dry' || outlook.kind === 'drying') {
-    const sunset = getNextSunset(outlook.kind === 'drying' ? outlook.dryAt : now, position);
-    sentences.push(t('estimates.sunset', { time: formatDayTime(sunset, now) }));
+    const sunset = findUpcomingSunset(outlook.kind === 'drying' ? outlook.dryAt : now, position);
+    if (sunset !== null) {
+      sentences.push(t('estimates.sunset', { time: formatDayTime(sunset, now) }));
+    }
   }
 
   return (
@@ -55,7 +58,7 @@ export function ConditionCard({ condition, position, children }: Props) {
       </View>
       <View>
         <AppText variant={isTextLarge ? 'title' : 'display'}>
-          {formatHeadline(condition, now, localizer)}
+          {bindUnits(formatHeadline(condition, now, localizer))}
         </AppText>
         <AppText variant="label">{sentences.join(' ')}</AppText>
       </View>

@@ -21,7 +21,7 @@ export function ReportFooter({ spotId }: Props) {
       (report) => report.spotId === spotId && now - report.observedAt < millisecondsInMinute,
     ),
   );
-  // The unsent report's own card can be scrolled out of view when the form closes.
+  // The unsent report's own card is out of view on a small screen.
   const hasUnsentReport = useReportQueueStore(({ queuedReports }) =>
     queuedReports.some((report) => report.spotId === spotId),
   );

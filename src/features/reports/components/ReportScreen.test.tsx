@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 
 import { useReportQueueStore } from '@/core/storage/stores/reportQueueStore';
 import { createReportedEstimate, MINUTE_MS, NOW } from '@test/factories';
@@ -167,4 +168,12 @@ test('says so when the spot does not exist', async () => {
   await renderApp('/spot/removed/report');
 
   expect(screen.getByText('Spot not found')).toBeOnTheScreen();
+});
+
+test('returns to the top of the spot page, which shows the new state', async () => {
+  await openForm();
+
+  await submitDryReport();
+
+  expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([[{ y: 0, animated: false }]]);
 });

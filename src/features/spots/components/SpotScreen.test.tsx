@@ -173,3 +173,14 @@ test.each([
 
   expect(screen.queryAllByText('Monsanto')).toHaveLength(expectedCount);
 });
+
+test.each([
+  [['damp', 'damp', 'dry'], 'Dry by 1:00\u00a0PM'],
+  [['soaked'], 'Not within 48\u00a0h'],
+])('the headline for %j cannot break before its unit', async (states, expectedHeadline) => {
+  setSystemLocale({ languageTags: ['en-US'], uses24hourClock: false });
+
+  await renderSpot(createEstimate({ states }));
+
+  expect(screen.getByText(/^(Dry by|Not within)/).props.children).toBe(expectedHeadline);
+});

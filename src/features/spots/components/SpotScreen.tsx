@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { FavouriteButton } from '@/features/favourites/components/FavouriteButton';
 import { ReportFooter } from '@/features/reports/components/ReportFooter';
 import { UnsentReports } from '@/features/reports/components/UnsentReports';
+import { useScrollResetAfterReport } from '@/features/reports/hooks/useScrollResetAfterReport';
 import { PinToWidgetButton } from '@/features/widgets/components/PinToWidgetButton';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenContent } from '@/shared/components/ScreenContent';
@@ -23,6 +24,7 @@ export function SpotScreen() {
   const { status, spots, refetch } = useSpots();
   const spot = spots.find((candidate) => candidate.id === id);
   const [isNameHidden, setIsNameHidden] = useState(false);
+  const scrollViewRef = useScrollResetAfterReport(id);
 
   return (
     <Screen>
@@ -31,6 +33,7 @@ export function SpotScreen() {
         {spot && <FavouriteButton spotId={spot.id} />}
       </ScreenHeader>
       <ScreenContent
+        ref={scrollViewRef}
         onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
         onScroll={(event) =>
           setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
