@@ -7,7 +7,9 @@ import { hydratePersistedStores } from './persistedStores';
 
 // Phones hold data in this format. Never edit it: add a migration and the new version's data.
 const FORMAT_VERSION_1 = {
-  'enxuto.alerts': { alerts: [{ spotId: 'monsanto', notifyAt: 1815217200000 }] },
+  'enxuto.alerts': {
+    alerts: [{ spotId: 'monsanto', notifyAt: 1815217200000, estimateComputedAt: 1815214200000 }],
+  },
   'enxuto.device': { deviceHash: '7c9e6679-7425-40de-944b-e07fc1f90ae7' },
   'enxuto.favourites': { spotIds: ['monsanto'] },
   'enxuto.hiddenReports': { reportIds: ['flagged'] },

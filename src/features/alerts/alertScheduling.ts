@@ -43,6 +43,12 @@ function createMessage(spot: Spot, { notifyAt, dryUntil }: AlertWindow): PushMes
 async function scheduleAlert(scheduler: NotificationScheduler, spot: Spot): Promise<void> {
   const estimates = queryClient.getQueryData(estimatesQuery.queryKey);
   const estimate = estimates?.find((candidate) => candidate.spotId === spot.id);
+  const estimateComputedAt = estimate ? Date.parse(estimate.computedAt) : 0;
+  const previousAlert = useAlertsStore.getState().alerts.find(({ spotId }) => spotId === spot.id);
+  // A background launch does not persist its estimates, so the next launch restores older ones.
+  if (estimate && previousAlert && estimateComputedAt < previousAlert.estimateComputedAt) {
+    return;
+  }
   // At the precision of `useNow`, an alert that fires at once also leaves the screens at once.
   const alertWindow = estimate ? findAlertWindow(estimate, getStartOfMinute()) : null;
   if (alertWindow) {
@@ -50,7 +56,7 @@ async function scheduleAlert(scheduler: NotificationScheduler, spot: Spot): Prom
   } else {
     await scheduler.cancelNotification(spot.id);
   }
-  const alert = { spotId: spot.id, notifyAt: alertWindow?.notifyAt ?? null };
+  const alert = { spotId: spot.id, notifyAt: alertWindow?.notifyAt ?? null, estimateComputedAt };
   await useAlertsStore.setState({ alerts: [...getOtherAlerts(spot.id), alert] });
 }
 

@@ -3,12 +3,14 @@ import { requestPermissionsAsync } from 'expo-notifications';
 import { act, screen } from 'expo-router/testing-library';
 import { defineTask } from 'expo-task-manager';
 
+import { queryClient } from '@/core/api/queryClient';
 import { useAlertsStore } from '@/core/storage/stores/alertsStore';
 import { useSettingsStore } from '@/core/storage/stores/settingsStore';
+import { estimatesQuery } from '@/features/estimates/queries';
 import { registerHeadlessTasks } from '@/registerHeadlessTasks';
 import { createTestAdapters } from '@test/createTestAdapters';
-import { createEstimate, MINUTE_MS, NOW } from '@test/factories';
-import { failWithNetworkError, installFakeApi } from '@test/fakeApi';
+import { createEstimate, HOUR_MS, MINUTE_MS, NOW } from '@test/factories';
+import { createPendingPromise, failWithNetworkError, installFakeApi } from '@test/fakeApi';
 import { notificationCenter } from '@test/fakeNotifications';
 import { pressControl } from '@test/forms';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
@@ -204,6 +206,18 @@ describe('the background task', () => {
 
   test('reschedules an alert without rendering the app', async () => {
     await runBackgroundTask(dryAtOne);
+
+    expect(notificationCenter.pendingRequests.monsanto.trigger.date).toBe(
+      Date.parse('2027-07-10T13:00+01:00'),
+    );
+  });
+
+  test('is not undone by an older estimate that the app has cached', async () => {
+    const olderEstimate = createEstimate({ states: ['damp', 'dry'], computedAt: NOW - HOUR_MS });
+    await runBackgroundTask(dryAtOne);
+    queryClient.setQueryData(estimatesQuery.queryKey, [olderEstimate]);
+
+    await renderApp('/spots', { routes: { 'GET /estimates': createPendingPromise } });
 
     expect(notificationCenter.pendingRequests.monsanto.trigger.date).toBe(
       Date.parse('2027-07-10T13:00+01:00'),
