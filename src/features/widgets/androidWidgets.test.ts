@@ -159,6 +159,12 @@ describe('states', () => {
     },
   );
 
+  test('replaces a corrupt cached timeline', async () => {
+    await AsyncStorage.setItem('enxuto.widgetSnapshot.1.monsanto', '{"timeline":{"na');
+
+    expect(await drawTexts('StatusSmall')).toContain('Damp');
+  });
+
   test('paints the cached timeline while a request stalls', async () => {
     await runTask('StatusSmall');
     api.routes[TIMELINE_ROUTE] = createPendingPromise;

@@ -18,10 +18,11 @@ export async function writeSnapshot(spotId: string, snapshot: WidgetSnapshot): P
   await AsyncStorage.setItem(getCacheKey(spotId), JSON.stringify(snapshot));
 }
 
-/** Also erases the snapshot's image from storage once the photo has expired. */
+/** Returns null for an unreadable snapshot, and erases the image of an expired photo. */
 export async function readSnapshot(spotId: string): Promise<WidgetSnapshot | null> {
-  const json = await AsyncStorage.getItem(getCacheKey(spotId));
-  const snapshot: WidgetSnapshot | null = JSON.parse(json ?? 'null');
+  const snapshot = await AsyncStorage.getItem(getCacheKey(spotId))
+    .then((json): WidgetSnapshot | null => JSON.parse(json ?? 'null'))
+    .catch(() => null);
   if (snapshot?.image && getUnixTime(Date.now()) >= (snapshot.timeline?.photo?.expiresAt ?? 0)) {
     snapshot.image = null;
     await writeSnapshot(spotId, snapshot);
