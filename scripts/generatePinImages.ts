@@ -4,6 +4,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { Resvg } from '@resvg/resvg-js';
 
 import type { SpotState } from '@/core/api/types';
+import { STATE_ICON_PATHS } from '@/features/estimates/stateIconPaths';
 import { PIN_DIAMETERS } from '@/features/map/pinSizes';
 import { colors } from '@/shared/theme/tokens';
 
@@ -11,15 +12,6 @@ const OUTPUT_DIRECTORY = 'assets/pins';
 const PIXEL_RATIOS = [1, 2, 3];
 const OUTLINE_WIDTH = 1.5;
 const RING_WIDTH = 2;
-
-// The paths of the Lucide icons (ISC licence) in stateIcons.ts, whose package Node cannot import.
-const GLYPH_PATHS: Record<SpotState, string> = {
-  dry: 'M20 6 9 17l-5-5',
-  damp: 'M12 22a7 7 0 0 0 7-7c0-2-1-3.9-3-5.5s-3.5-4-4-6.5c-.5 2.5-2 4.9-4 6.5S5 13 5 15a7 7 0 0 0 7 7',
-  puddles: 'M2 5q2.5 2 5 0t5 0 5 0 5 0M2 12q2.5 2 5 0t5 0 5 0 5 0M2 19q2.5 2 5 0t5 0 5 0 5 0',
-  soaked: 'M4 14.899A7 7 0 1 1 15.71 8h1.79a4.5 4.5 0 0 1 2.5 8.242M16 14v6M8 14v6M12 16v6',
-  unknown: 'M5 12h14',
-};
 
 function writeImage(name: string, width: number, height: number, content: string): void {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${content}</svg>`;
@@ -41,7 +33,7 @@ function writeStatePin(name: string, state: SpotState, diameter: number, hasRing
       ${hasRing ? `<circle r="${radius}" fill="${colors.text}"/>` : ''}
       <circle r="${outlineRadius}" fill="${colors.background}"/>
       <circle r="${diameter / 2}" fill="${colors[state]}"/>
-      <path d="${GLYPH_PATHS[state]}" transform="scale(${(0.6 * diameter) / 24}) translate(-12 -12)"
+      <path d="${STATE_ICON_PATHS[state]}" transform="scale(${(0.6 * diameter) / 24}) translate(-12 -12)"
             fill="none" stroke="${colors.background}" stroke-width="3"
             stroke-linecap="round" stroke-linejoin="round"/>
     </g>`;
@@ -49,7 +41,7 @@ function writeStatePin(name: string, state: SpotState, diameter: number, hasRing
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-for (const state of Object.keys(GLYPH_PATHS) as SpotState[]) {
+for (const state of Object.keys(STATE_ICON_PATHS) as SpotState[]) {
   for (const [size, diameter] of Object.entries(PIN_DIAMETERS)) {
     writeStatePin(`${state}-${size}`, state, diameter, false);
     writeStatePin(`${state}-${size}-ring`, state, diameter, true);

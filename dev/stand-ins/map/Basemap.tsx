@@ -1,7 +1,8 @@
 import { useId } from 'react';
 
-import { type Point, projectCoordinate } from '@/core/adapters/map/projection';
+import { projectCoordinate } from '@/core/adapters/map/projection';
 import type { Coordinate } from '@/shared/geography';
+import type { Point } from '@/shared/geometry';
 import { colors } from '@/shared/theme/tokens';
 
 import basemap from './basemap.json';

@@ -11,11 +11,11 @@ import type { Camera, MapViewProps } from '@/core/adapters/map/MapAdapter';
 import {
   MAX_ZOOM,
   MIN_ZOOM,
-  type Point,
   projectCoordinate,
   unprojectPoint,
 } from '@/core/adapters/map/projection';
 import type { Coordinate } from '@/shared/geography';
+import type { Point } from '@/shared/geometry';
 import { colors } from '@/shared/theme/tokens';
 
 import { Basemap } from './Basemap';

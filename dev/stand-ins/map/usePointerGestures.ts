@@ -1,6 +1,6 @@
 import { type DOMAttributes, type MouseEvent, type PointerEvent, useRef } from 'react';
 
-import type { Point } from '@/core/adapters/map/projection';
+import type { Point } from '@/shared/geometry';
 
 const LONG_PRESS_MS = 500;
 const DRAG_THRESHOLD = 5;

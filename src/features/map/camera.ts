@@ -1,8 +1,7 @@
 import type { Camera } from '@/core/adapters/map/MapAdapter';
 import { MIN_ZOOM, projectCoordinate, unprojectPoint } from '@/core/adapters/map/projection';
 import type { Coordinate } from '@/shared/geography';
-
-export type Size = { width: number; height: number };
+import type { Size } from '@/shared/geometry';
 
 /** The Lisbon region, shown until there are spots. */
 export const REGION_CAMERA: Camera = { center: { lat: 38.71, lon: -9.16 }, zoom: 9.8 };

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Adapters } from '@/core/adapters/Adapters';
-import type { Rectangle } from '@/core/adapters/faceDetector/FaceDetector';
 import { constraints } from '@/core/api/generated/constraints';
+import type { Rectangle } from '@/shared/geometry';
 
 import { deleteUnqueuedPhotos } from './photoCleanup';
 import { CameraPermissionError, type PhotoSource, pickPhotos } from './photoPicker';

@@ -2,12 +2,12 @@ import * as Crypto from 'expo-crypto';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import type { Adapters } from '@/core/adapters/Adapters';
-import type { Rectangle } from '@/core/adapters/faceDetector/FaceDetector';
 import type { Bitmap, ImageCodec } from '@/core/adapters/imageCodec/ImageCodec';
 import { constraints } from '@/core/api/generated/constraints';
+import type { Rectangle, Size } from '@/shared/geometry';
 
 import { pixelateRegion } from './pixelation';
-import { padFaceRegion, type Size } from './regions';
+import { padFaceRegion } from './regions';
 
 const { 'x-maxBytes': MAX_BYTES, 'x-maxSidePx': MAX_SIDE_PX } = constraints.ReportForm.photos;
 const JPEG_QUALITIES = [80, 65, 50, 35, 20, 10];
@@ -62,7 +62,10 @@ async function storeBlurredCopy(
 }
 
 /** Stores an upright copy of `originalUri` with its faces blurred. Throws if any step fails. */
-export async function blurFaces(originalUri: string, adapters: PhotoAdapters): Promise<BlurredPhoto> {
+export async function blurFaces(
+  originalUri: string,
+  adapters: PhotoAdapters,
+): Promise<BlurredPhoto> {
   const uprightUri = await createUprightCopy(originalUri);
   const faces = await adapters.faceDetector.detectFaces(uprightUri);
   return storeBlurredCopy(uprightUri, faces.map(padFaceRegion), adapters);

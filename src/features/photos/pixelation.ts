@@ -1,5 +1,5 @@
-import type { Rectangle } from '@/core/adapters/faceDetector/FaceDetector';
 import type { Bitmap } from '@/core/adapters/imageCodec/ImageCodec';
+import type { Rectangle } from '@/shared/geometry';
 
 const BYTES_PER_PIXEL = 4;
 const BLOCKS_PER_SIDE = 4;

@@ -1,7 +1,4 @@
-import type { Rectangle } from '@/core/adapters/faceDetector/FaceDetector';
-
-export type Point = { x: number; y: number };
-export type Size = { width: number; height: number };
+import type { Point, Rectangle, Size } from '@/shared/geometry';
 
 /** The side of a tapped region in screen points, which is wider than a fingertip. */
 const TAPPED_REGION_SIZE = 72;

@@ -4,6 +4,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { Bounds } from '@/core/adapters/map/MapAdapter';
 import { apiClient, createTimeoutFetch, unwrapResponse } from '@/core/api/client';
 import { resolveApiUrl } from '@/core/config/apiUrl';
+import { encodeImageDataUri } from '@/shared/dataUri';
 
 const IMAGE_TIMEOUT_MS = 10_000;
 
@@ -15,9 +16,7 @@ async function fetchImageDataUri(path: string): Promise<string> {
   if (!response.ok) {
     throw new Error(`GET ${path} returned status ${response.status}`);
   }
-  const bytes = new Uint8Array(await response.arrayBuffer());
-  const binaryString = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
-  return `data:image/png;base64,${btoa(binaryString)}`;
+  return encodeImageDataUri(await response.arrayBuffer(), 'png');
 }
 
 function createImageQuery(path: string) {

@@ -2,6 +2,7 @@ import type { WidgetImage } from '@/core/adapters/widgetHost/WidgetDrawing';
 import { hasErrorCode } from '@/core/api/ApiError';
 import { apiClient, createTimeoutFetch, unwrapResponse } from '@/core/api/client';
 import type { Schemas } from '@/core/api/types';
+import { encodeImageDataUri } from '@/shared/dataUri';
 
 /** What a widget needs to draw a spot at any later time. `timeline` is null for a removed spot. */
 export type WidgetSnapshot = {
@@ -20,8 +21,7 @@ async function fetchImage({ id, aspectRatio }: Schemas['WidgetPhoto']): Promise<
       fetch: fetchWithTimeout,
     }),
   );
-  const binary = Array.from(new Uint8Array(jpeg), (byte) => String.fromCharCode(byte)).join('');
-  return { dataUri: `data:image/jpeg;base64,${btoa(binary)}`, aspectRatio };
+  return { dataUri: encodeImageDataUri(jpeg, 'jpeg'), aspectRatio };
 }
 
 async function fetchTimeline(spotId: string): Promise<WidgetSnapshot['timeline']> {

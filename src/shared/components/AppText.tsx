@@ -2,7 +2,7 @@ import { use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
-import { locales } from '@/shared/locales';
+import { hasComplexScript, hasHeadlineFont } from '@/shared/locales';
 import { type ColorName, colors, HEADLINE_FONT_FAMILY, maxFontScales } from '@/shared/theme/tokens';
 
 import { MaxFontScaleContext } from './FixedPanel';
@@ -13,14 +13,12 @@ type Props = TextProps & { variant?: Variant; color?: ColorName };
 
 const HEADLINE_VARIANTS: Variant[] = ['display', 'title', 'heading'];
 
-// These scripts have marks above and below the letters, which the Latin line heights would clip.
-const TALL_SCRIPTS = ['Arab', 'Deva'];
+// The Latin line heights would clip the marks of a complex script.
 const TALL_LINE_HEIGHT_RATIO = 1.5;
 
 export function AppText({ variant = 'body', color = 'text', style, ...textProps }: Props) {
   const { language } = useLocalizer();
   const maxFontScale = use(MaxFontScaleContext);
-  const { script } = locales[language];
   const isHeadline = HEADLINE_VARIANTS.includes(variant);
   const variantStyle = variantStyles[variant];
   return (
@@ -29,8 +27,8 @@ export function AppText({ variant = 'body', color = 'text', style, ...textProps 
       maxFontSizeMultiplier={isHeadline ? maxFontScales.headline : maxFontScale}
       style={[
         variantStyle,
-        isHeadline && (script === 'Latn' ? styles.serif : styles.systemBold),
-        TALL_SCRIPTS.includes(script) && {
+        isHeadline && (hasHeadlineFont(language) ? styles.serif : styles.systemBold),
+        hasComplexScript(language) && {
           lineHeight: Math.round(variantStyle.fontSize * TALL_LINE_HEIGHT_RATIO),
         },
         // For Text, `left` is the start of the layout direction. On iOS, `auto` is not.

@@ -61,7 +61,7 @@ type LocaleDefinition = {
   nativeName: string;
   /** The BCP 47 tag for `Intl` formatters. */
   intlLocale: string;
-  /** The ISO 15924 code. The headline font covers only `Latn`. */
+  /** The ISO 15924 code. */
   script: string;
   pluralizer: MakePlural;
   translations: Translations;
@@ -247,4 +247,14 @@ export const locales: Record<Language, LocaleDefinition> = {
 
 export function isRightToLeftLanguage(language: Language): boolean {
   return locales[language].script === 'Arab';
+}
+
+/** The headline font covers only the Latin script. */
+export function hasHeadlineFont(language: Language): boolean {
+  return locales[language].script === 'Latn';
+}
+
+/** Whether the script joins its letters and has marks above and below them. */
+export function hasComplexScript(language: Language): boolean {
+  return ['Arab', 'Deva'].includes(locales[language].script);
 }

@@ -1,7 +1,9 @@
-/** In image pixels, from the top left corner. It can extend past the image's edges. */
-export type Rectangle = { x: number; y: number; width: number; height: number };
+import type { Rectangle } from '@/shared/geometry';
 
 export type FaceDetector = {
-  /** The image at `uri` must be upright: on iOS, a rotated one yields no faces and no error. */
+  /**
+   * Returns bounds in pixels from the top left corner, which can extend past the image's edges.
+   * The image at `uri` must be upright: on iOS, a rotated one yields no faces and no error.
+   */
   detectFaces: (uri: string) => Promise<Rectangle[]>;
 };

@@ -1,8 +1,9 @@
 import { memo, useRef } from 'react';
 import { Platform } from 'react-native';
-import { type MapMarker, type MapMarkerProps, Marker, type Point } from 'react-native-maps';
+import { type MapMarker, type MapMarkerProps, Marker } from 'react-native-maps';
 
 import type { Coordinate } from '@/shared/geography';
+import type { Point } from '@/shared/geometry';
 
 import { convertFromLatLng, convertToLatLng } from './latLng';
 import type { MapPin } from './MapAdapter';

@@ -1,6 +1,5 @@
 import type { Coordinate } from '@/shared/geography';
-
-export type Point = { x: number; y: number };
+import type { Point } from '@/shared/geometry';
 
 export const MIN_ZOOM = 8;
 export const MAX_ZOOM = 19;

@@ -1,4 +1,5 @@
-export type Size = { width: number; height: number };
+import type { ImageDataUri } from '@/shared/dataUri';
+import type { Size } from '@/shared/geometry';
 
 /** In points, from the widget's top left corner in every writing direction. */
 export type Frame = Size & { left: number; top: number };
@@ -16,7 +17,7 @@ export type TextElement = {
   textAlign: 'left' | 'right';
 };
 
-export type WidgetImage = { dataUri: `data:image${string}`; aspectRatio: number };
+export type WidgetImage = { dataUri: ImageDataUri; aspectRatio: number };
 
 export type WidgetElement =
   | TextElement

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 
-import type { Size, WidgetDrawing } from './WidgetDrawing';
+import type { Size } from '@/shared/geometry';
+
+import type { WidgetDrawing } from './WidgetDrawing';
 import type { WidgetType } from './widgetTypes';
 
 export type InstalledWidget = WidgetType & { id: string; spotId: string | null };

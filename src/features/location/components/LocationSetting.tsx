@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import * as Linking from 'expo-linking';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { useLocationStore } from '@/core/storage/stores/locationStore';
-import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
+import { PermissionDeniedNotice } from '@/shared/components/PermissionDeniedNotice';
 import { SwitchRow } from '@/shared/components/Row';
 import { RowGroup } from '@/shared/components/RowGroup';
 
@@ -41,14 +40,7 @@ export function LocationSetting() {
         <Notice icon={LocateOff} message={t('location.unavailable')} />
       )}
       {request.data?.status === 'denied' && (
-        <>
-          <Notice tone="error" icon={LocateOff} message={t('location.denied')} />
-          <Button
-            variant="secondary"
-            label={t('common.openSystemSettings')}
-            onPress={() => void Linking.openSettings()}
-          />
-        </>
+        <PermissionDeniedNotice icon={LocateOff} message={t('location.denied')} />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
+import type { SpotsStatus } from '@/features/spots/hooks/useSpots';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { LoadError } from '@/shared/components/LoadError';
@@ -11,7 +12,7 @@ import { StatusMessage } from '@/shared/components/StatusMessage';
 import { spacing } from '@/shared/theme/tokens';
 
 type Props = {
-  status: 'loading' | 'error' | 'ready';
+  status: SpotsStatus;
   onRetry: () => unknown;
   onSuggest: () => void;
 };

@@ -2,9 +2,10 @@ import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'rea
 
 import type { Camera, MapHandle } from '@/core/adapters/map/MapAdapter';
 import type { Spot } from '@/core/api/types';
+import type { Size } from '@/shared/geometry';
 import { useIsMotionReduced } from '@/shared/hooks/useIsMotionReduced';
 
-import { fitCamera, REGION_CAMERA, type Size, SPOT_ZOOM } from '../camera';
+import { fitCamera, REGION_CAMERA, SPOT_ZOOM } from '../camera';
 
 type MapCamera = {
   mapRef: RefObject<MapHandle | null>;

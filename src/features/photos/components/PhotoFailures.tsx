@@ -1,10 +1,9 @@
-import * as Linking from 'expo-linking';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
-import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
+import { PermissionDeniedNotice } from '@/shared/components/PermissionDeniedNotice';
 
 import type { PhotoDraft } from '../photoDraft';
 
@@ -24,14 +23,7 @@ export function PhotoFailures({ draft: { pickerFailure, isLimitExceeded, rejecte
         <Notice key={message} tone="error" icon={CircleAlert} message={message} />
       ))}
       {pickerFailure === 'cameraDenied' && (
-        <>
-          <Notice tone="error" icon={CameraOff} message={t('photos.cameraDenied')} />
-          <Button
-            variant="secondary"
-            label={t('common.openSystemSettings')}
-            onPress={() => void Linking.openSettings()}
-          />
-        </>
+        <PermissionDeniedNotice icon={CameraOff} message={t('photos.cameraDenied')} />
       )}
     </>
   );

@@ -8,13 +8,14 @@ import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { AccessibleView } from '@/shared/components/AccessibleView';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
+import type { Size } from '@/shared/geometry';
 import { applyOpacity, colors } from '@/shared/theme/tokens';
 
 import { PhotoFrame } from './PhotoFrame';
 import { PhotoImage } from './PhotoImage';
 import { usePhotoUris } from '../hooks/usePhotoUris';
 import type { PhotoDraft } from '../photoDraft';
-import { getTappedRegion, type Size } from '../regions';
+import { getTappedRegion } from '../regions';
 
 type Props = { draft: PhotoDraft; index: number };
 

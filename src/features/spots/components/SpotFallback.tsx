@@ -9,7 +9,9 @@ import { Skeleton, SkeletonBlock } from '@/shared/components/Skeleton';
 import { StatusMessage } from '@/shared/components/StatusMessage';
 import { radii, spacing } from '@/shared/theme/tokens';
 
-type Props = { status: 'loading' | 'error' | 'ready'; onRetry: () => unknown };
+import type { SpotsStatus } from '../hooks/useSpots';
+
+type Props = { status: SpotsStatus; onRetry: () => unknown };
 
 /** The content of a spot's screen while the spot is loading, failed to load or does not exist. */
 export function SpotFallback({ status, onRetry }: Props) {

@@ -10,9 +10,11 @@ import { spotsQuery } from '../queries';
 
 export type SpotWithCondition = Spot & { condition: Condition };
 
+/** `error` only when nothing is cached; a failed refetch keeps the status `ready`. */
+export type SpotsStatus = 'loading' | 'error' | 'ready';
+
 type SpotsResult = {
-  /** `error` only when nothing is cached; a failed refetch keeps the status `ready`. */
-  status: 'loading' | 'error' | 'ready';
+  status: SpotsStatus;
   /** In alphabetical order; empty unless `status` is `ready`. */
   spots: SpotWithCondition[];
   refetch: () => Promise<unknown>;

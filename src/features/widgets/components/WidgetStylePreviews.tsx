@@ -3,7 +3,6 @@ import { useIsFocused } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Size } from '@/core/adapters/widgetHost/WidgetDrawing';
 import type { WidgetKind, WidgetStyle } from '@/core/adapters/widgetHost/widgetTypes';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { useHiddenReportsStore } from '@/core/storage/stores/hiddenReportsStore';
@@ -12,6 +11,7 @@ import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { LoadError } from '@/shared/components/LoadError';
 import { Skeleton, SkeletonBlock } from '@/shared/components/Skeleton';
+import type { Size } from '@/shared/geometry';
 import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
 import { joinDetails } from '@/shared/text';
 import { radii, spacing } from '@/shared/theme/tokens';

@@ -1,5 +1,5 @@
-import type { Size } from '@/core/adapters/widgetHost/WidgetDrawing';
 import type { Schemas } from '@/core/api/types';
+import type { Size } from '@/shared/geometry';
 import { colors } from '@/shared/theme/tokens';
 
 import { createSvg } from './graphicsSvg';

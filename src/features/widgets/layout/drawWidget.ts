@@ -1,7 +1,8 @@
-import type { Size, WidgetDrawing, WidgetElement } from '@/core/adapters/widgetHost/WidgetDrawing';
+import type { WidgetDrawing, WidgetElement } from '@/core/adapters/widgetHost/WidgetDrawing';
 import type { WidgetStyle, WidgetType } from '@/core/adapters/widgetHost/widgetTypes';
 import type { Localizer } from '@/core/i18n/localizer';
-import { isRightToLeftLanguage, type Language, locales } from '@/shared/locales';
+import type { Size } from '@/shared/geometry';
+import { hasHeadlineFont, isRightToLeftLanguage, type Language } from '@/shared/locales';
 import { MIN_TOUCH_SIZE, radii } from '@/shared/theme/tokens';
 
 import { layOutElements, type LayoutOptions } from './layOutElements';
@@ -21,7 +22,7 @@ const HOME_SCREEN_CORNER_RADIUS = 22;
 export function getScriptOptions(language: Language): Omit<LayoutOptions, 'style'> {
   return {
     isRightToLeft: isRightToLeftLanguage(language),
-    usesSerifHeadline: locales[language].script === 'Latn',
+    usesSerifHeadline: hasHeadlineFont(language),
   };
 }
 

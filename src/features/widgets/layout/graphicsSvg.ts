@@ -1,15 +1,12 @@
-import type { Size } from '@/core/adapters/widgetHost/WidgetDrawing';
 import type { SpotState } from '@/core/api/types';
+import { STATE_ICON_PATHS } from '@/features/estimates/stateIconPaths';
+import type { Size } from '@/shared/geometry';
 import { colors } from '@/shared/theme/tokens';
 
 // Lucide's icons (ISC licence) as path data, because an Android widget cannot render components.
 const ICON_SIZE = { width: 24, height: 24 };
 const ICON_PATHS: Record<SpotState | 'refresh', string> = {
-  dry: 'M20 6 9 17l-5-5',
-  damp: 'M12 22a7 7 0 0 0 7-7c0-2-1-3.9-3-5.5s-3.5-4-4-6.5c-.5 2.5-2 4.9-4 6.5S5 13 5 15a7 7 0 0 0 7 7',
-  puddles: 'M2 5q2.5 2 5 0t5 0 5 0 5 0M2 12q2.5 2 5 0t5 0 5 0 5 0M2 19q2.5 2 5 0t5 0 5 0 5 0',
-  soaked: 'M4 14.899A7 7 0 1 1 15.71 8h1.79a4.5 4.5 0 0 1 2.5 8.242M16 14v6M8 14v6M12 16v6',
-  unknown: 'M5 12h14',
+  ...STATE_ICON_PATHS,
   refresh:
     'M3 12a9 9 0 0 1 9-9 9.75 9.75 0 0 1 6.74 2.74L21 8M21 3v5h-5M21 12a9 9 0 0 1-9 9 9.75 9.75 0 0 1-6.74-2.74L3 16M8 16H3v5',
 };

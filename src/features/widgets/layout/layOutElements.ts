@@ -1,12 +1,12 @@
 // targets/widgets/SpotWidgetView.swift arranges the same rows for iOS.
 import type {
   Frame,
-  Size,
   TextElement,
   WidgetElement,
   WidgetFont,
 } from '@/core/adapters/widgetHost/WidgetDrawing';
 import type { WidgetStyle } from '@/core/adapters/widgetHost/widgetTypes';
+import type { Size } from '@/shared/geometry';
 import { colors } from '@/shared/theme/tokens';
 
 import { drawChart } from './chartSvg';
