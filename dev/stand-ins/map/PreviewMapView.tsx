@@ -41,7 +41,6 @@ export function PreviewMapView({
   label,
   initialCamera,
   padding = { top: 0, bottom: 0 },
-  isInteractive = true,
   pins = [],
   locationPin,
   overlay,
@@ -115,13 +114,7 @@ export function PreviewMapView({
 
   return (
     <View onLayout={(event) => setSize(event.nativeEvent.layout)} style={style}>
-      <div
-        data-testid="map"
-        role="group"
-        aria-label={label}
-        {...gestureHandlers}
-        style={{ ...mapStyle, pointerEvents: isInteractive ? 'auto' : 'none' }}
-      >
+      <div data-testid="map" role="group" aria-label={label} {...gestureHandlers} style={mapStyle}>
         <Basemap zoom={camera.zoom} getScreenPoint={getScreenPoint} />
         {renderOverlay()}
         {pins.map((pin) => (
@@ -150,6 +143,7 @@ const mapStyle: CSSProperties = {
   borderRadius: 'inherit',
   background: colors.mapWater,
   cursor: 'grab',
+  pointerEvents: 'auto',
   touchAction: 'none',
   userSelect: 'none',
 };

@@ -7,7 +7,7 @@ import { apiClient, unwrapResponse } from '@/core/api/client';
 import { queryClient } from '@/core/api/queryClient';
 
 /** `revoked` is locked because the server refused the saved secret. */
-export type AdminSessionStatus = 'locked' | 'revoked' | 'unlocked';
+type AdminSessionStatus = 'locked' | 'revoked' | 'unlocked';
 
 type AuthorizationHeaders = { Authorization: string };
 

@@ -5,7 +5,7 @@ import type { Coordinate } from '@/shared/geography';
 
 const POSITION_TIMEOUT_MS = 8_000;
 
-export type PositionResult =
+type PositionResult =
   { status: 'located'; position: Coordinate } | { status: 'denied' } | { status: 'unavailable' };
 
 /** Resolves to null when location services are off or no fix arrives before the timeout. */

@@ -1,7 +1,7 @@
 import type { en } from './en';
 
 /** CLDR plural categories. A locale needs each category that its language uses for integers. */
-export type PluralForms = Partial<Record<'zero' | 'one' | 'two' | 'few' | 'many', string>> & {
+type PluralForms = Partial<Record<'zero' | 'one' | 'two' | 'few' | 'many', string>> & {
   other: string;
 };
 

@@ -34,7 +34,6 @@ export function GoogleMapView({
   label,
   initialCamera,
   padding,
-  isInteractive = true,
   pins = [],
   locationPin,
   overlay,
@@ -79,7 +78,7 @@ export function GoogleMapView({
   }
 
   return (
-    <View style={[styles.container, !isInteractive && styles.inert, style]}>
+    <View style={[styles.container, style]}>
       <MapView
         ref={mapRef}
         testID="map"
@@ -102,8 +101,6 @@ export function GoogleMapView({
         moveOnMarkerPress={false}
         rotateEnabled={false}
         pitchEnabled={false}
-        scrollEnabled={isInteractive}
-        zoomEnabled={isInteractive}
         onMapReady={() => setIsReady(true)}
         onRegionChangeComplete={reportCamera}
         onPress={(event) => locationPin?.onMove?.(convertFromLatLng(event.nativeEvent.coordinate))}
@@ -138,6 +135,5 @@ export function GoogleMapView({
 
 const styles = StyleSheet.create({
   container: { direction: 'ltr', overflow: 'hidden' },
-  inert: { pointerEvents: 'none' },
   map: { flex: 1, backgroundColor: colors.mapLand },
 });

@@ -31,8 +31,6 @@ export type MapViewProps = {
   initialCamera: Camera;
   /** The heights that other views cover. The camera and the provider's logo avoid them. */
   padding?: { top: number; bottom: number };
-  /** False passes touches to the parent view. The default is true. */
-  isInteractive?: boolean;
   pins?: MapPin[];
   locationPin?: LocationPin;
   overlay?: MapOverlay | null;

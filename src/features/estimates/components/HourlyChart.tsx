@@ -14,7 +14,7 @@ import { getAxisTicks } from '../hourlyText';
 const LABEL_HEIGHT = 16;
 const TICK_LABEL_WIDTH = 72;
 
-export type ValueLabel = { y: number; text: string; color?: ColorName };
+type ValueLabel = { y: number; text: string; color?: ColorName };
 
 type Props = {
   hourly: HourlyForecast[];

@@ -37,7 +37,7 @@ export type TextBox = {
   maxHeight?: number;
 };
 
-export type FittedText = { text: string; fontSize: number; lineCount: number; height: number };
+type FittedText = { text: string; fontSize: number; lineCount: number; height: number };
 
 const characterWidthCache: Record<string, number> = {};
 
