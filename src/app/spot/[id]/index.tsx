@@ -1,1 +1,1 @@
-export { SpotScreen as default } from '@/features/spots/components/SpotScreen';
+export { SpotScreen as default } from '@/features/spotPage/components/SpotScreen';

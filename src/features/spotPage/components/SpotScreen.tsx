@@ -6,14 +6,14 @@ import { FavouriteButton } from '@/features/favourites/components/FavouriteButto
 import { ReportFooter } from '@/features/reports/components/ReportFooter';
 import { UnsentReports } from '@/features/reports/components/UnsentReports';
 import { useScrollResetAfterReport } from '@/features/reports/hooks/useScrollResetAfterReport';
+import { SpotFallback } from '@/features/spots/components/SpotFallback';
+import { useSpots } from '@/features/spots/hooks/useSpots';
 import { PinToWidgetButton } from '@/features/widgets/components/PinToWidgetButton';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenContent } from '@/shared/components/ScreenContent';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
 
 import { SpotDetails } from './SpotDetails';
-import { SpotFallback } from './SpotFallback';
-import { useSpots } from '../hooks/useSpots';
 
 // The scroll offset at which the first line of the spot's name is under the header.
 const NAME_SCROLL_OFFSET = 40;

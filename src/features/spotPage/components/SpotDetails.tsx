@@ -10,15 +10,15 @@ import { WeatherChart } from '@/features/estimates/components/WeatherChart';
 import { WeatherCredits } from '@/features/estimates/components/WeatherCredits';
 import { RecentReports } from '@/features/reports/components/RecentReports';
 import { UnsentReports } from '@/features/reports/components/UnsentReports';
+import { SpotCard } from '@/features/spots/components/SpotCard';
+import type { SpotWithCondition } from '@/features/spots/hooks/useSpots';
+import { sortByDistance } from '@/features/spots/spotOrder';
 import { AppText } from '@/shared/components/AppText';
 import { Section } from '@/shared/components/Section';
 import { computeDistanceMetres } from '@/shared/geography';
 import { joinDetails } from '@/shared/text';
 
 import { DirectionsCard } from './DirectionsCard';
-import { SpotCard } from './SpotCard';
-import type { SpotWithCondition } from '../hooks/useSpots';
-import { sortByDistance } from '../spotOrder';
 
 const NEARBY_SPOT_COUNT = 3;
 
