@@ -1,11 +1,11 @@
 import { expect, test } from '@playwright/test';
 
-import { findModelledSpot } from './support/api';
+import { findModeledSpot } from './support/api';
 
 test('an alert set on a wet spot is listed on the favourites tab after a restart', async ({
   page,
 }) => {
-  const spot = await findModelledSpot('damp');
+  const spot = await findModeledSpot('damp');
   await page.goto(`/spot/${spot.id}`);
   await page.getByRole('button', { name: 'Tell me when it’s dry' }).click();
   await page.getByRole('button', { name: 'Cancel alert' }).waitFor();

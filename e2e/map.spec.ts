@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { fetchSpots, findModelledSpot } from './support/api';
+import { fetchSpots, findModeledSpot } from './support/api';
 
 const USER_POSITION = { latitude: 38.736946, longitude: -9.142685 };
 
@@ -75,7 +75,7 @@ test('acceptance check 7: with location denied, Nearest dry asks for a start spo
   context,
 }) => {
   await context.grantPermissions([]);
-  const startSpot = await findModelledSpot('damp');
+  const startSpot = await findModeledSpot('damp');
   const [expectedSpot] = (await fetchSpots())
     .filter(({ estimate }) => estimate.state === 'dry' && !estimate.isReportedClosed)
     .sort(

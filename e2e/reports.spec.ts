@@ -57,7 +57,7 @@ test('acceptance check 5: a 25-hour-old photo shows "Photo expired"', async ({ p
 });
 
 test.describe('at a spot that the model calls dry', () => {
-  test.use({ modelledState: 'dry' });
+  test.use({ modeledState: 'dry' });
 
   test('acceptance check 6: a 3-hour-old "soaked" report leaves the dry estimate', async ({
     page,

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { findModelledSpot } from './support/api';
+import { findModeledSpot } from './support/api';
 
 test('searching "geracoes" finds "Gerações"', async ({ page }) => {
   await page.goto('/spots');
@@ -11,7 +11,7 @@ test('searching "geracoes" finds "Gerações"', async ({ page }) => {
 });
 
 test("a wet spot's page shows the dry time that the model computed", async ({ page }) => {
-  const spot = await findModelledSpot('damp');
+  const spot = await findModeledSpot('damp');
   const expectedTime = new Date(spot.estimate.dryAt).toLocaleTimeString('en-GB', {
     timeZone: 'Europe/Lisbon',
     timeStyle: 'short',
@@ -23,7 +23,7 @@ test("a wet spot's page shows the dry time that the model computed", async ({ pa
 });
 
 test("a spot's forecast uses all 191 ensemble members", async ({ page }) => {
-  const spot = await findModelledSpot('damp');
+  const spot = await findModeledSpot('damp');
 
   await page.goto(`/spot/${spot.id}`);
 

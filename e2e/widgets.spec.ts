@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import { findModelledSpot } from './support/api';
+import { findModeledSpot } from './support/api';
 
 test("a pinned spot's widget shows the dry time of the spot's page", async ({ page }) => {
-  const spot = await findModelledSpot('damp');
+  const spot = await findModeledSpot('damp');
   await page.goto(`/spot/${spot.id}`);
   const dryTime = await page
     .getByText(/^Dry (by |~)\d/)

@@ -20,7 +20,7 @@ export async function fetchSpots() {
 }
 
 /** A spot that the model, and no report, puts in `state`. */
-export async function findModelledSpot(state) {
+export async function findModeledSpot(state) {
   const spots = await fetchSpots();
   const spot = spots.find(
     ({ estimate }) => estimate.state === state && estimate.source === 'model',

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { test as baseTest } from '@playwright/test';
 
-import { fetchJson, findModelledSpot } from './api';
+import { fetchJson, findModeledSpot } from './api';
 import { API_URL, DATABASE_NAME } from './environment';
 import { adminSecret } from '../../dev/admin-secret.json';
 import { getPythonPath, SERVER_DIRECTORY } from '../../scripts/virtualEnvironment';
@@ -30,11 +30,11 @@ async function deleteReports(spot) {
   }
 }
 
-/** Adds `spot`: one that the model puts in `modelledState`, with no reports before or after. */
+/** Adds `spot`: one that the model puts in `modeledState`, with no reports before or after. */
 export const test = baseTest.extend({
-  modelledState: ['damp', { option: true }],
-  spot: async ({ modelledState }, runTest) => {
-    const spot = await findModelledSpot(modelledState);
+  modeledState: ['damp', { option: true }],
+  spot: async ({ modeledState }, runTest) => {
+    const spot = await findModeledSpot(modeledState);
     await deleteReports(spot);
     await runTest(spot);
     await deleteReports(spot);

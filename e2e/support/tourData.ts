@@ -1,5 +1,5 @@
 // The content that the tours show. Routes serve it, so that no tour writes to the shared database.
-import { findModelledSpot } from './api';
+import { findModeledSpot } from './api';
 import { API_URL } from './environment';
 import { GROUND_PHOTO_PATH } from './reports';
 
@@ -68,7 +68,7 @@ export function routeJson(page, pathname, json) {
 
 /** Stores `language`, `fontScale` and a failed report, and returns the spot that has the reports. */
 export async function installTourData(page, { language, fontScale }) {
-  const spot = await findModelledSpot('damp');
+  const spot = await findModeledSpot('damp');
   const report = createReport(spot);
   await routeJson(page, `/spots/${spot.id}/reports`, { items: [report], nextCursor: 'next' });
   await routeJson(page, '/admin/flagged-reports', [

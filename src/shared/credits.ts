@@ -8,7 +8,7 @@ export const WEATHER_CREDITS: Credit[] = [
   {
     name: 'CC BY 4.0',
     url: 'https://creativecommons.org/licenses/by/4.0/',
-    descriptionKey: 'credits.forecastLicence',
+    descriptionKey: 'credits.forecastLicense',
   },
 ];
 

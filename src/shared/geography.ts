@@ -1,17 +1,17 @@
 export type Coordinate = { lat: number; lon: number };
 
-const EARTH_RADIUS_METRES = 6_371_000;
+const EARTH_RADIUS_METERS = 6_371_000;
 
 function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
 /** The great-circle distance, by the haversine formula. */
-export function computeDistanceMetres(origin: Coordinate, destination: Coordinate): number {
+export function computeDistanceMeters(origin: Coordinate, destination: Coordinate): number {
   const haversine =
     Math.sin(convertToRadians(destination.lat - origin.lat) / 2) ** 2 +
     Math.cos(convertToRadians(origin.lat)) *
       Math.cos(convertToRadians(destination.lat)) *
       Math.sin(convertToRadians(destination.lon - origin.lon) / 2) ** 2;
-  return 2 * EARTH_RADIUS_METRES * Math.asin(Math.sqrt(haversine));
+  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine));
 }

@@ -3,16 +3,16 @@ import type { Translator } from './translator';
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
-const METRES_PER_MILE = 1609.344;
-const METRES_PER_FOOT = 0.3048;
-const MILLIMETRES_PER_INCH = 25.4;
+const METERS_PER_MILE = 1609.344;
+const METERS_PER_FOOT = 0.3048;
+const MILLIMETERS_PER_INCH = 25.4;
 
 /** Each function takes the API's metric value and formats it in the chosen unit system. */
 export type UnitFormatters = {
   formatTemperature: (celsius: number) => string;
-  formatWindSpeed: (kilometresPerHour: number) => string;
-  formatRain: (millimetres: number) => string;
-  formatDistance: (metres: number) => string;
+  formatWindSpeed: (kilometersPerHour: number) => string;
+  formatRain: (millimeters: number) => string;
+  formatDistance: (meters: number) => string;
   formatPercent: (fraction: number) => string;
   formatFactor: (factor: number) => string;
 };
@@ -48,32 +48,32 @@ export function createUnitFormatters(
       formatFactor,
       formatTemperature: (celsius) =>
         t('units.fahrenheit', { value: formatInteger(celsius * 1.8 + 32) }),
-      formatWindSpeed: (kilometresPerHour) =>
+      formatWindSpeed: (kilometersPerHour) =>
         t('units.milesPerHour', {
-          value: formatInteger((kilometresPerHour * 1000) / METRES_PER_MILE),
+          value: formatInteger((kilometersPerHour * 1000) / METERS_PER_MILE),
         }),
-      formatRain: (millimetres) => {
-        const inches = millimetres / MILLIMETRES_PER_INCH;
+      formatRain: (millimeters) => {
+        const inches = millimeters / MILLIMETERS_PER_INCH;
         const isTrace = inches > 0 && inches < 0.005;
         const value = isTrace ? `<${formatHundredths(0.01)}` : formatHundredths(inches);
         return t('units.inches', { value });
       },
-      formatDistance: (metres) =>
-        metres < METRES_PER_MILE / 10
-          ? t('units.feet', { value: formatInteger(roundToTen(metres / METRES_PER_FOOT)) })
-          : t('units.miles', { value: formatTenths(metres / METRES_PER_MILE) }),
+      formatDistance: (meters) =>
+        meters < METERS_PER_MILE / 10
+          ? t('units.feet', { value: formatInteger(roundToTen(meters / METERS_PER_FOOT)) })
+          : t('units.miles', { value: formatTenths(meters / METERS_PER_MILE) }),
     };
   }
   return {
     formatPercent,
     formatFactor,
     formatTemperature: (celsius) => t('units.celsius', { value: formatInteger(celsius) }),
-    formatWindSpeed: (kilometresPerHour) =>
-      t('units.kilometresPerHour', { value: formatInteger(kilometresPerHour) }),
-    formatRain: (millimetres) => t('units.millimetres', { value: formatTenths(millimetres) }),
-    formatDistance: (metres) =>
-      roundToTen(metres) < 1000
-        ? t('units.metres', { value: formatInteger(roundToTen(metres)) })
-        : t('units.kilometres', { value: formatTenths(metres / 1000) }),
+    formatWindSpeed: (kilometersPerHour) =>
+      t('units.kilometersPerHour', { value: formatInteger(kilometersPerHour) }),
+    formatRain: (millimeters) => t('units.millimeters', { value: formatTenths(millimeters) }),
+    formatDistance: (meters) =>
+      roundToTen(meters) < 1000
+        ? t('units.meters', { value: formatInteger(roundToTen(meters)) })
+        : t('units.kilometers', { value: formatTenths(meters / 1000) }),
   };
 }

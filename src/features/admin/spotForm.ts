@@ -4,7 +4,7 @@ import { constraints } from '@/core/api/generated/constraints';
 import { areaValues, spotStatusValues } from '@/core/api/generated/schema';
 import type { Spot, Suggestion } from '@/core/api/types';
 import type { Translator } from '@/core/i18n/translator';
-import { formatPosition, LISBON_CENTRE } from '@/features/suggestions/position';
+import { formatPosition, LISBON_CENTER } from '@/features/suggestions/position';
 import {
   type BasicSpotValues,
   createBasicSpotSchema,
@@ -33,7 +33,7 @@ export function createSpotSchema(t: Translator) {
 export type SpotFormValues = v.InferInput<ReturnType<typeof createSpotSchema>>;
 
 export const NEW_SPOT_VALUES: SpotFormValues = {
-  ...createBasicSpotValues(LISBON_CENTRE),
+  ...createBasicSpotValues(LISBON_CENTER),
   area: '',
   nameShort: '',
   access: '',

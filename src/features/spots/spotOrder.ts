@@ -1,5 +1,5 @@
 import type { Spot } from '@/core/api/types';
-import { computeDistanceMetres, type Coordinate } from '@/shared/geography';
+import { computeDistanceMeters, type Coordinate } from '@/shared/geography';
 
 // Spot names are Portuguese in every app language.
 const nameCollator = new Intl.Collator('pt');
@@ -10,7 +10,7 @@ export function sortByName(spots: Spot[]): Spot[] {
 
 export function sortByDistance<Item extends Coordinate>(items: Item[], origin: Coordinate): Item[] {
   return items
-    .map((item) => ({ item, distance: computeDistanceMetres(origin, item) }))
+    .map((item) => ({ item, distance: computeDistanceMeters(origin, item) }))
     .sort((first, second) => first.distance - second.distance)
     .map(({ item }) => item);
 }

@@ -1,11 +1,11 @@
 import { constraints } from '@/core/api/generated/constraints';
 import type { Spot } from '@/core/api/types';
 import { sortByDistance } from '@/features/spots/spotOrder';
-import { computeDistanceMetres, type Coordinate } from '@/shared/geography';
+import { computeDistanceMeters, type Coordinate } from '@/shared/geography';
 
-export const LISBON_CENTRE: Coordinate = { lat: 38.7223, lon: -9.1393 };
+export const LISBON_CENTER: Coordinate = { lat: 38.7223, lon: -9.1393 };
 
-const MAX_DUPLICATE_DISTANCE_METRES = 100;
+const MAX_DUPLICATE_DISTANCE_METERS = 100;
 
 /** Five decimal places resolve about one metre. */
 const FRACTION_DIGIT_COUNT = 5;
@@ -44,6 +44,6 @@ export function isInRegion(position: Coordinate): boolean {
 /** The closest of `spots`, if it lies within 100 m of `position`. */
 export function findPossibleDuplicate(spots: Spot[], position: Coordinate): Spot | undefined {
   return sortByDistance(spots, position).find(
-    (spot) => computeDistanceMetres(position, spot) <= MAX_DUPLICATE_DISTANCE_METRES,
+    (spot) => computeDistanceMeters(position, spot) <= MAX_DUPLICATE_DISTANCE_METERS,
   );
 }

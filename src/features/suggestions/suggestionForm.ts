@@ -7,12 +7,12 @@ import type { Translator } from '@/core/i18n/translator';
 import { createLineSchema, createTextSchema } from '@/shared/forms/textSchemas';
 import type { Coordinate } from '@/shared/geography';
 
-import { formatPosition, isInRegion, LISBON_CENTRE, parsePosition } from './position';
+import { formatPosition, isInRegion, LISBON_CENTER, parsePosition } from './position';
 
 /** The rules of the fields that a suggestion has in common with a spot. */
 export function createBasicSpotSchema(t: Translator) {
   const formatMessage = t('suggestions.positionInvalid', {
-    example: formatPosition(LISBON_CENTRE),
+    example: formatPosition(LISBON_CENTER),
   });
   return v.object({
     position: v.pipe(

@@ -65,12 +65,12 @@ export const ca: Translations = {
   units: {
     celsius: '%{value} °C',
     fahrenheit: '%{value} °F',
-    kilometresPerHour: '%{value} km/h',
+    kilometersPerHour: '%{value} km/h',
     milesPerHour: '%{value} mph',
-    millimetres: '%{value} mm',
+    millimeters: '%{value} mm',
     inches: '%{value} in',
-    metres: '%{value} m',
-    kilometres: '%{value} km',
+    meters: '%{value} m',
+    kilometers: '%{value} km',
     feet: '%{value} ft',
     miles: '%{value} mi',
   },
@@ -206,7 +206,7 @@ export const ca: Translations = {
       'Enxuto calcula l’assecatge amb les estacions i el radar de l’IPMA i les previsions d’Open-Meteo.',
     ipma: 'Mesures i radar de l’Instituto Português do Mar e da Atmosfera',
     openMeteo: 'Previsions de l’ECMWF, el DWD, la NOAA i la Met Office britànica',
-    forecastLicence:
+    forecastLicense:
       'Llicència de les previsions, que Enxuto converteix en estimacions d’assecatge',
     openStreetMap: 'Posicions dels spots © col·laboradors d’OpenStreetMap, ODbL',
     trucksAndFins: 'Posicions dels spots del seu directori de parcs de skate',

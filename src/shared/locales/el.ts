@@ -62,12 +62,12 @@ export const el: Translations = {
   units: {
     celsius: '%{value}°C',
     fahrenheit: '%{value}°F',
-    kilometresPerHour: '%{value} km/h',
+    kilometersPerHour: '%{value} km/h',
     milesPerHour: '%{value} mph',
-    millimetres: '%{value} mm',
+    millimeters: '%{value} mm',
     inches: '%{value} in',
-    metres: '%{value} m',
-    kilometres: '%{value} km',
+    meters: '%{value} m',
+    kilometers: '%{value} km',
     feet: '%{value} ft',
     miles: '%{value} mi',
   },
@@ -202,7 +202,7 @@ export const el: Translations = {
       'Το Enxuto υπολογίζει το στέγνωμα από τους σταθμούς και το ραντάρ του IPMA και τις προγνώσεις του Open-Meteo.',
     ipma: 'Μετρήσεις σταθμών και ραντάρ από το Instituto Português do Mar e da Atmosfera',
     openMeteo: 'Προγνώσεις από ECMWF, DWD, NOAA και το βρετανικό Met Office',
-    forecastLicence:
+    forecastLicense:
       'Άδεια των προγνώσεων, τις οποίες το Enxuto μετατρέπει σε εκτιμήσεις στεγνώματος',
     openStreetMap: 'Θέσεις σποτ © συνεισφέροντες του OpenStreetMap, ODbL',
     trucksAndFins: 'Θέσεις σποτ από τον κατάλογό του με skatepark',

@@ -62,12 +62,12 @@ export const hu: Translations = {
   units: {
     celsius: '%{value} °C',
     fahrenheit: '%{value} °F',
-    kilometresPerHour: '%{value} km/h',
+    kilometersPerHour: '%{value} km/h',
     milesPerHour: '%{value} mph',
-    millimetres: '%{value} mm',
+    millimeters: '%{value} mm',
     inches: '%{value} in',
-    metres: '%{value} m',
-    kilometres: '%{value} km',
+    meters: '%{value} m',
+    kilometers: '%{value} km',
     feet: '%{value} láb',
     miles: '%{value} mf',
   },
@@ -201,7 +201,7 @@ export const hu: Translations = {
       'Az Enxuto az IPMA állomásai és radarja, valamint az Open-Meteo előrejelzései alapján számolja a száradást.',
     ipma: 'Állomásadatok és radar: Instituto Português do Mar e da Atmosfera',
     openMeteo: 'Előrejelzések: ECMWF, DWD, NOAA és a brit Met Office',
-    forecastLicence:
+    forecastLicense:
       'Azoknak az előrejelzéseknek a licence, amelyekből az Enxuto a száradást becsli',
     openStreetMap: 'Spotok helye © OpenStreetMap-közreműködők, ODbL',
     trucksAndFins: 'Spotok helye a skatepark-katalógusukból',

@@ -14,7 +14,7 @@ import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
 import { Overline } from '@/shared/components/Overline';
 import { Touchable } from '@/shared/components/Touchable';
-import { computeDistanceMetres } from '@/shared/geography';
+import { computeDistanceMeters } from '@/shared/geography';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { openSpot } from '@/shared/navigation';
 import { joinDetails } from '@/shared/text';
@@ -38,11 +38,11 @@ export function NearestDryCard({ result, startPoint, hourOffset, onClose }: Prop
   useAnnouncement(result.spot ? `${heading}, ${result.spot.name}` : t('map.noDrySpot'));
 
   function formatStartDistance(spot: SpotWithCondition): string | null {
-    const distanceMetres = computeDistanceMetres(startPoint, spot);
-    if (distanceMetres === 0) {
+    const distanceMeters = computeDistanceMeters(startPoint, spot);
+    if (distanceMeters === 0) {
       return null;
     }
-    const distance = formatDistance(distanceMetres);
+    const distance = formatDistance(distanceMeters);
     const name = startPoint.nameShort;
     return name ? t('map.distanceFrom', { distance, name }) : distance;
   }

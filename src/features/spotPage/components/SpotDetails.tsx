@@ -15,7 +15,7 @@ import type { SpotWithCondition } from '@/features/spots/hooks/useSpots';
 import { sortByDistance } from '@/features/spots/spotOrder';
 import { AppText } from '@/shared/components/AppText';
 import { Section } from '@/shared/components/Section';
-import { computeDistanceMetres } from '@/shared/geography';
+import { computeDistanceMeters } from '@/shared/geography';
 import { joinDetails } from '@/shared/text';
 
 import { DirectionsCard } from './DirectionsCard';
@@ -42,7 +42,7 @@ export function SpotDetails({ spot, allSpots }: Props) {
             t(`spots.areas.${spot.area}`),
             t(`spots.surfaces.${spot.surface}`),
             t(`spots.covers.${spot.covered}`),
-            position && formatDistance(computeDistanceMetres(position, spot)),
+            position && formatDistance(computeDistanceMeters(position, spot)),
           ])}
         </AppText>
       </View>

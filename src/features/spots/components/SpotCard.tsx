@@ -10,7 +10,7 @@ import { formatOutlookSummary } from '@/features/estimates/outlookText';
 import { AppText } from '@/shared/components/AppText';
 import { cardStyle } from '@/shared/components/Card';
 import { Touchable } from '@/shared/components/Touchable';
-import { computeDistanceMetres, type Coordinate } from '@/shared/geography';
+import { computeDistanceMeters, type Coordinate } from '@/shared/geography';
 import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
 import { openSpot } from '@/shared/navigation';
 import { joinDetails } from '@/shared/text';
@@ -34,7 +34,7 @@ export function SpotCard({ spot, origin }: Props) {
   const { state, outlook, reportedAt, isReportedClosed } = spot.condition;
   const hourly = spot.condition.hourly.slice(0, STRIP_HOUR_COUNT);
   const isCovered = spot.covered !== 'no';
-  const distance = origin && formatDistance(computeDistanceMetres(origin, spot));
+  const distance = origin && formatDistance(computeDistanceMeters(origin, spot));
   const details = [
     isReportedClosed && t('estimates.reportedClosed'),
     formatOutlookSummary(outlook, now, localizer),

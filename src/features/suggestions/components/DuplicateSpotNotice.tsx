@@ -4,7 +4,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useLocalizer } from '@/core/i18n/useLocalizer';
 import { spotsQuery } from '@/features/spots/queries';
 import { Notice } from '@/shared/components/Notice';
-import { computeDistanceMetres, type Coordinate } from '@/shared/geography';
+import { computeDistanceMeters, type Coordinate } from '@/shared/geography';
 
 import { findPossibleDuplicate } from '../position';
 
@@ -19,7 +19,7 @@ export function DuplicateSpotNotice({ position, excludedSpotId }: Props) {
   if (!spot) {
     return null;
   }
-  const distance = formatDistance(computeDistanceMetres(position, spot));
+  const distance = formatDistance(computeDistanceMeters(position, spot));
   return (
     <Notice icon={MapPinned} message={t('suggestions.nearbySpot', { name: spot.name, distance })} />
   );

@@ -11,7 +11,7 @@ import { spacing } from '@/shared/theme/tokens';
 
 import { DuplicateSpotNotice } from './DuplicateSpotNotice';
 import { PositionMap } from './PositionMap';
-import { formatPosition, isInRegion, LISBON_CENTRE, parsePosition } from '../position';
+import { formatPosition, isInRegion, LISBON_CENTER, parsePosition } from '../position';
 import type { BasicSpotValues } from '../suggestionForm';
 
 type Props = { editedSpotId?: string; initialZoom?: number };
@@ -21,7 +21,7 @@ export function PositionField({ editedSpotId, initialZoom }: Props) {
   const { t } = useLocalizer();
   const { getValues, setValue, trigger } = useFormContext<BasicSpotValues>();
   const [pinPosition, setPinPosition] = useState(
-    () => parsePosition(getValues('position')) ?? LISBON_CENTRE,
+    () => parsePosition(getValues('position')) ?? LISBON_CENTER,
   );
   const [center, setCenter] = useState(pinPosition);
   const [zoom, setZoom] = useState(initialZoom);

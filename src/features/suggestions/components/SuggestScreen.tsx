@@ -15,7 +15,7 @@ import { FormTextField } from '@/shared/forms/FormTextField';
 import { navigateBack } from '@/shared/navigation';
 
 import { BasicSpotForm } from './BasicSpotForm';
-import { LISBON_CENTRE, parsePosition } from '../position';
+import { LISBON_CENTER, parsePosition } from '../position';
 import { useSendSuggestion } from '../queries';
 import { createBasicSpotValues, createSuggestionSchema } from '../suggestionForm';
 
@@ -25,7 +25,7 @@ const MIN_INITIAL_ZOOM = 11;
 export function SuggestScreen() {
   const { t } = useLocalizer();
   const { lat, lon, zoom } = useLocalSearchParams<{ lat?: string; lon?: string; zoom?: string }>();
-  const initialPosition = parsePosition(`${lat} ${lon}`) ?? LISBON_CENTRE;
+  const initialPosition = parsePosition(`${lat} ${lon}`) ?? LISBON_CENTER;
   const mutation = useSendSuggestion();
   const form = useForm({
     resolver: createResolver(createSuggestionSchema(t)),
