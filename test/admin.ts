@@ -1,4 +1,5 @@
 import { createSpot, MINUTE_MS, NOW } from './factories';
+import { createEmptyResponse } from './fakeApi';
 import { advanceTime, renderApp } from './renderApp';
 import { adminSecret } from '../dev/admin-secret.json';
 import { createMemorySecretStorage } from '../dev/stand-ins/createMemorySecretStorage';
@@ -30,10 +31,6 @@ export function createProviderStatus(overrides = {}) {
     lastErrorMessage: null,
     ...overrides,
   };
-}
-
-export function createEmptyResponse() {
-  return new Response(null, { status: 204 });
 }
 
 export const adminRoutes = {

@@ -4,6 +4,10 @@ export function createErrorResponse(status, code, { fields = [], headers = {} } 
   return Response.json({ code, message: code, fields }, { status, headers });
 }
 
+export function createEmptyResponse() {
+  return new Response(null, { status: 204 });
+}
+
 export function failWithNetworkError() {
   throw new TypeError('Network request failed');
 }
@@ -36,4 +40,13 @@ export function installFakeApi(routes = {}) {
     return result instanceof Response ? result : Response.json(result);
   };
   return api;
+}
+
+/** The JSON bodies that `api` received at `route`, such as "POST /suggestions". */
+export function readRequestBodies(api, route) {
+  return Promise.all(findRequests(api, route).map((request) => request.clone().json()));
+}
+
+export function findRequests(api, route) {
+  return api.requests.filter(({ method, url }) => `${method} ${new URL(url).pathname}` === route);
 }

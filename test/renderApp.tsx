@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, renderRouter } from 'expo-router/testing-library';
 
 import { AdaptersContext } from '@/core/adapters/useAdapters';
 
@@ -8,11 +8,6 @@ import { installFakeApi } from './fakeApi';
 /** Advances the fake clock, and lets the timers, promises and renders that it triggers finish. */
 export async function advanceTime(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 /** Renders the whole app at `url` against a fake API, and waits for its first requests. */

@@ -3,7 +3,7 @@ import type { Report } from '@/core/api/types';
 import { type QueuedReport, useReportQueueStore } from '@/core/storage/stores/reportQueueStore';
 
 import { HOUR_MS, NOW } from './factories';
-import { findRequests } from './forms';
+import { findRequests } from './fakeApi';
 
 export function createReport(overrides: Partial<Report> = {}): Report {
   return {

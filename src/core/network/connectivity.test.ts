@@ -16,3 +16,9 @@ test('a reconnection in the background is detected on foreground', () => {
 
   expect(onlineManager.isOnline()).toBe(true);
 });
+
+test('reachability is checked against our own server', () => {
+  jest.isolateModules(() => jest.requireActual('./connectivity'));
+
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe('https://api.test/health');
+});

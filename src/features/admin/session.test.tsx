@@ -3,9 +3,9 @@ import { screen } from 'expo-router/testing-library';
 
 import { queryClient } from '@/core/api/queryClient';
 import { adminRoutes, adminSecret, renderUnlockedApp, SECRET_STORAGE_KEY } from '@test/admin';
-import { createErrorResponse, failWithNetworkError } from '@test/fakeApi';
-import { fillField, findRequests, pressControl } from '@test/forms';
+import { createErrorResponse, failWithNetworkError, findRequests } from '@test/fakeApi';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { fillField, pressControl } from '@test/userActions';
 
 function refuseSecret() {
   return createErrorResponse(401, 'unauthorized');
@@ -48,8 +48,8 @@ test.each([
     'That’s the limit for now. Try again after 11:25.',
     () => createErrorResponse(429, 'rate_limited', { headers: { 'Retry-After': '870' } }),
   ],
-])('saves no secret when the check ends in "%s"', async (expectedMessage, respond) => {
-  const { adapters } = await renderLockedApp('/admin', { 'GET /admin/session': respond });
+])('saves no secret when the check ends in "%s"', async (expectedMessage, createResponse) => {
+  const { adapters } = await renderLockedApp('/admin', { 'GET /admin/session': createResponse });
 
   await submitSecret('guess');
 

@@ -12,9 +12,9 @@ import { createTestAdapters } from '@test/createTestAdapters';
 import { createEstimate, HOUR_MS, MINUTE_MS, NOW } from '@test/factories';
 import { createPendingPromise, failWithNetworkError, installFakeApi } from '@test/fakeApi';
 import { notificationCenter } from '@test/fakeNotifications';
-import { pressControl } from '@test/forms';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
 import { createReport } from '@test/reports';
+import { pressControl } from '@test/userActions';
 
 const NOON = Date.parse('2027-07-10T12:00+01:00');
 const dryAtNoon = {
@@ -40,7 +40,7 @@ describe('creating an alert', () => {
   test('schedules a notification, worded as a forecast, for the dry time', async () => {
     await renderApp('/spot/monsanto', { routes: dryAtNoon });
 
-    await pressButton('Tell me when it’s dry');
+    await pressControl('Tell me when it’s dry');
 
     expect(notificationCenter.pendingRequests.monsanto).toMatchObject({
       trigger: { type: 'date', date: NOON },
@@ -56,7 +56,7 @@ describe('creating an alert', () => {
     await advanceTime();
     api.requests.length = 0;
 
-    await pressButton('Tell me when it’s dry');
+    await pressControl('Tell me when it’s dry');
 
     expect(api.requests).toEqual([]);
   });
@@ -71,7 +71,7 @@ describe('creating an alert', () => {
     notificationCenter.isPermissionGranted = false;
     await renderApp('/spot/monsanto', { routes: dryAtNoon });
 
-    await pressButton('Tell me when it’s dry');
+    await pressControl('Tell me when it’s dry');
 
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
     expect(notificationCenter.pendingRequests).toEqual({});
@@ -94,7 +94,7 @@ describe('an active alert', () => {
   test('is cancelled from the list', async () => {
     await renderWithAlert('/favourites');
 
-    await pressButton('Cancel alert, Skatepark de Monsanto');
+    await pressControl('Cancel alert, Skatepark de Monsanto');
 
     expect(notificationCenter.pendingRequests).toEqual({});
   });
@@ -102,8 +102,8 @@ describe('an active alert', () => {
   test('is cancelled by clearing local data', async () => {
     await renderWithAlert('/settings');
 
-    await pressButton('Clear local data');
-    await pressButton('Clear everything');
+    await pressControl('Clear local data');
+    await pressControl('Clear everything');
 
     expect(notificationCenter.pendingRequests).toEqual({});
   });
@@ -261,7 +261,7 @@ describe('a notification', () => {
     await renderApp('/spots');
     act(() => notificationCenter.emitReceived(notification));
 
-    await pressButton(/Dry in Monsanto/);
+    await pressControl(/Dry in Monsanto/);
 
     expect(screen).toHavePathname('/spot/monsanto');
   });

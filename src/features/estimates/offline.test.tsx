@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
@@ -128,10 +127,4 @@ test('a response that cannot be rendered is dropped on retry', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByLabelText('Settings')).toBeOnTheScreen();
-});
-
-test('reachability is checked against our own server', () => {
-  jest.isolateModules(() => jest.requireActual('@/core/network/connectivity'));
-
-  expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe('https://api.test/health');
 });

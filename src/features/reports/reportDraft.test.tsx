@@ -3,9 +3,9 @@ import { screen } from 'expo-router/testing-library';
 
 import { useReportQueueStore } from '@/core/storage/stores/reportQueueStore';
 import { createPendingPromise } from '@test/fakeApi';
-import { fillField, pressControl } from '@test/forms';
 import { mockImagePicker } from '@test/photos';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { fillField, pressControl } from '@test/userActions';
 
 async function fillForm() {
   mockImagePicker();

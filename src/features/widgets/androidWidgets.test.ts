@@ -10,6 +10,7 @@ import {
   createErrorResponse,
   createPendingPromise,
   failWithNetworkError,
+  findRequests,
   installFakeApi,
 } from '@test/fakeApi';
 import {
@@ -219,7 +220,7 @@ describe('photo', () => {
     await runTask('PhotoSmall');
     await runTask('PhotoSmall');
 
-    expect(api.requests.filter(({ url }) => url.endsWith('/thumbnail'))).toHaveLength(1);
+    expect(findRequests(api, THUMBNAIL_ROUTE)).toHaveLength(1);
   });
 
   test.each([
@@ -230,8 +231,8 @@ describe('photo', () => {
       'PhotoSmall',
       () => useHiddenReportsStore.setState({ reportIds: ['report-1'] }),
     ],
-  ])('is replaced by text %s', async (_, widgetName, arrange) => {
-    arrange();
+  ])('is replaced by text %s', async (_, widgetName, arrangeState) => {
+    arrangeState();
 
     const tree = await runTask(widgetName);
 

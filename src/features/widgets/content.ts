@@ -43,12 +43,12 @@ function buildBody(
   { kind, style }: WidgetType,
   condition: Schemas['WidgetCondition'],
   image: WidgetImage | null,
-  format: LabelFormatter,
+  formatLabel: LabelFormatter,
 ): Body {
   const { state, chart: series, outlook, rainTotal } = condition;
   const isMedium = style === 'medium';
-  const stateName = format(condition.stateName);
-  const sentence = format(isMedium ? outlook.sentence : outlook.shortSentence);
+  const stateName = formatLabel(condition.stateName);
+  const sentence = formatLabel(isMedium ? outlook.sentence : outlook.shortSentence);
   const summary = [...sentence.map((text) => joinDetails([stateName[0], text])), ...stateName];
   const stateBody = { tint: state, badge: state, headline: stateName, detail: sentence };
   const outlookBody = { badge: state, headline: isMedium ? summary : sentence };
@@ -59,7 +59,7 @@ function buildBody(
     }
     const tickStride = CHART_HOUR_COUNTS[type] / TICK_INTERVAL_HOURS / TICK_COUNT;
     const ticks = series.ticks.filter((_, index) => index % tickStride === 0).slice(0, TICK_COUNT);
-    return { chart: { type, series }, ticks: isMedium ? ticks.map(format) : undefined };
+    return { chart: { type, series }, ticks: isMedium ? ticks.map(formatLabel) : undefined };
   }
 
   switch (kind) {
@@ -68,7 +68,7 @@ function buildBody(
         ...stateBody,
         ...(isMedium && buildChart('states')),
         isHeadlineLarge: true,
-        footer: format(condition.source),
+        footer: formatLabel(condition.source),
       };
     case 'dryTime':
       if (style !== 'small') {
@@ -76,26 +76,26 @@ function buildBody(
       }
       return {
         tint: state,
-        caption: format(outlook.caption),
-        headline: format(outlook.headline),
+        caption: formatLabel(outlook.caption),
+        headline: formatLabel(outlook.headline),
         isHeadlineLarge: true,
         ...buildChart('states'),
       };
     case 'rain':
       return {
         tint: 'rain',
-        headline: format(condition.rain),
+        headline: formatLabel(condition.rain),
         ...buildChart('rain'),
         ...(rainTotal &&
-          (isMedium ? { detail: format(rainTotal) } : { footer: format(rainTotal) })),
+          (isMedium ? { detail: formatLabel(rainTotal) } : { footer: formatLabel(rainTotal) })),
       };
     case 'photo': {
-      const photoCaption = format(condition.photoCaption);
+      const photoCaption = formatLabel(condition.photoCaption);
       if (image && condition.hasPhoto && style !== 'lockScreen') {
         const headline = isMedium ? summary : stateName;
         return { image, badge: state, headline, footer: photoCaption };
       }
-      const footer = format(condition.source);
+      const footer = formatLabel(condition.source);
       return { tint: state, headline: photoCaption, detail: summary, footer };
     }
     case 'everything':
@@ -118,7 +118,7 @@ export function buildWidgetContent(
   type: WidgetType,
   { spotId, snapshot, isOffline, hiddenReportIds }: WidgetData,
   now: number,
-  format: LabelFormatter,
+  formatLabel: LabelFormatter,
 ): WidgetContent {
   const timeline = snapshot?.timeline;
   const needsSpot = spotId === null || timeline === null;
@@ -126,8 +126,8 @@ export function buildWidgetContent(
   const url = needsSpot ? 'enxuto://widgets' : `enxuto://spot/${encodeURIComponent(spotId)}`;
 
   function buildMessage(phrase: Label['phrase']): WidgetContent {
-    const detail = format({ phrase: needsSpot ? 'setUpHint' : 'refreshHint' });
-    return { name, url, headline: format({ phrase }), detail };
+    const detail = formatLabel({ phrase: needsSpot ? 'setUpHint' : 'refreshHint' });
+    return { name, url, headline: formatLabel({ phrase }), detail };
   }
 
   if (needsSpot) {
@@ -144,9 +144,9 @@ export function buildWidgetContent(
     return buildMessage('outdated');
   }
   const isPhotoHidden = hiddenReportIds.some((id) => id === timeline.photo?.reportId);
-  const body = buildBody(type, condition, isPhotoHidden ? null : snapshot.image, format);
+  const body = buildBody(type, condition, isPhotoHidden ? null : snapshot.image, formatLabel);
   if (isOffline) {
-    body.footer = format(condition.offlineSource);
+    body.footer = formatLabel(condition.offlineSource);
   }
   return {
     name,

@@ -7,6 +7,7 @@ import { useWidgetStore } from '@/core/storage/stores/widgetStore';
 import { createTestAdapters } from '@test/createTestAdapters';
 import { setSystemLocale } from '@test/device';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { returnToForeground } from '@test/userActions';
 
 import { registerWidgets } from './registerWidgets';
 
@@ -85,9 +86,7 @@ test('lists the widgets that the extension reports', async () => {
 test('empties the list when the extension no longer runs', async () => {
   await reportInstalledWidgets([{ kind: 'rain', style: 'small', spotId: 'monsanto' }]);
 
-  act(() => focusManager.setFocused(false));
-  act(() => focusManager.setFocused(true));
-  await advanceTime();
+  await returnToForeground();
 
   expect(screen.queryByRole('heading', { name: 'Your widgets' })).not.toBeOnTheScreen();
 });

@@ -14,9 +14,9 @@ test.each([
   ['rainAt', 'tomorrow', ['Rain ~3 AM tmrw']],
   ['reportedAt', 'yesterday', ['Reported 3:00 AM yesterday', '3:00 AM yesterday']],
 ])('no form of %s on %s drops the day', (phrase, day, expectedTexts) => {
-  const format = createLabelFormatter(createTestLocalizer({ uses24HourClock: false }));
+  const formatLabel = createLabelFormatter(createTestLocalizer({ uses24HourClock: false }));
 
-  expect(format(createTimeLabel(phrase, day, '03:00'))).toEqual(expectedTexts);
+  expect(formatLabel(createTimeLabel(phrase, day, '03:00'))).toEqual(expectedTexts);
 });
 
 test('the table has a template for every phrase of the API', () => {

@@ -3,8 +3,8 @@ import { act } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import { emitConnectivity } from '@test/device';
-import { fillField, pressControl } from '@test/forms';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { fillField, pressControl } from '@test/userActions';
 
 const announceMessage = AccessibilityInfo.announceForAccessibility;
 

@@ -3,8 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { createProviderStatus, createSuggestion, renderUnlockedApp } from '@test/admin';
 import { MINUTE_MS } from '@test/factories';
 import { failWithNetworkError } from '@test/fakeApi';
-import { pressControl } from '@test/forms';
 import { advanceTime } from '@test/renderApp';
+import { pressControl } from '@test/userActions';
 
 const outageRoutes = {
   'GET /admin/providers': [

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { renderUnlockedApp } from '@test/admin';
 import { createSpot } from '@test/factories';
-import { fillField, pressControl } from '@test/forms';
+import { fillField, pressControl } from '@test/userActions';
 
 test('the search keeps only matching spots', async () => {
   await renderUnlockedApp('/admin/spots', {

@@ -1,11 +1,17 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { createEmptyResponse, renderUnlockedApp } from '@test/admin';
+import { renderUnlockedApp } from '@test/admin';
 import { createEstimate } from '@test/factories';
-import { createErrorResponse, createPendingPromise, failWithNetworkError } from '@test/fakeApi';
-import { findRequests, pressControl } from '@test/forms';
+import {
+  createEmptyResponse,
+  createErrorResponse,
+  createPendingPromise,
+  failWithNetworkError,
+  findRequests,
+} from '@test/fakeApi';
 import { advanceTime } from '@test/renderApp';
+import { pressControl } from '@test/userActions';
 
 const LIST_ROUTE = 'GET /admin/flagged-reports';
 const DISMISS_ROUTE = 'DELETE /admin/reports/spam/flags';
@@ -46,14 +52,17 @@ test("shows a report's note, spot and flag count", async () => {
 test.each([
   ['204', createEmptyResponse],
   ['404', () => createErrorResponse(404, 'not_found')],
-])('a dismissal with status %s removes the report from the list', async (_status, respond) => {
-  const { api } = await renderFlaggedReport({ [DISMISS_ROUTE]: respond });
+])(
+  'a dismissal with status %s removes the report from the list',
+  async (_status, createResponse) => {
+    const { api } = await renderFlaggedReport({ [DISMISS_ROUTE]: createResponse });
 
-  await pressControl('Dismiss flag');
+    await pressControl('Dismiss flag');
 
-  expect(findRequests(api, DISMISS_ROUTE)).toHaveLength(1);
-  expect(screen.getByText('Nothing flagged')).toBeOnTheScreen();
-});
+    expect(findRequests(api, DISMISS_ROUTE)).toHaveLength(1);
+    expect(screen.getByText('Nothing flagged')).toBeOnTheScreen();
+  },
+);
 
 test('a failed dismissal keeps the report and shows the error', async () => {
   await renderFlaggedReport({ [DISMISS_ROUTE]: failWithNetworkError });

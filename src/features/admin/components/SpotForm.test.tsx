@@ -3,9 +3,14 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { renderUnlockedApp } from '@test/admin';
 import { createEstimate, createSpot } from '@test/factories';
-import { createPendingPromise, failWithNetworkError } from '@test/fakeApi';
-import { fillField, findRequests, pressControl, readRequestBodies } from '@test/forms';
+import {
+  createPendingPromise,
+  failWithNetworkError,
+  findRequests,
+  readRequestBodies,
+} from '@test/fakeApi';
 import { advanceTime } from '@test/renderApp';
+import { fillField, pressControl } from '@test/userActions';
 
 const CREATE_ROUTE = 'POST /admin/spots';
 const UPDATE_ROUTE = 'PUT /admin/spots/monsanto';

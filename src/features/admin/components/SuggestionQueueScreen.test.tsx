@@ -1,12 +1,18 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { createEmptyResponse, createSuggestion, renderUnlockedApp } from '@test/admin';
+import { createSuggestion, renderUnlockedApp } from '@test/admin';
 import { createSpot } from '@test/factories';
-import { createErrorResponse, createPendingPromise, failWithNetworkError } from '@test/fakeApi';
-import { fillField, findRequests, pressControl, readRequestBodies } from '@test/forms';
+import {
+  createEmptyResponse,
+  createErrorResponse,
+  createPendingPromise,
+  failWithNetworkError,
+  findRequests,
+  readRequestBodies,
+} from '@test/fakeApi';
 import { emitMapReady, getPin } from '@test/map';
 import { advanceTime } from '@test/renderApp';
+import { fillField, pressControl, returnToForeground } from '@test/userActions';
 
 const LIST_ROUTE = 'GET /admin/suggestions';
 const APPROVE_ROUTE = 'POST /admin/suggestions/ledges/approve';
@@ -16,7 +22,7 @@ function renderQueue(routes) {
   return renderUnlockedApp('/admin/suggestions', routes);
 }
 
-function respondAlreadyReviewed() {
+function createAlreadyReviewedResponse() {
   return createErrorResponse(409, 'suggestion_already_reviewed', { fields: ['id'] });
 }
 
@@ -26,12 +32,6 @@ async function approveSuggestion() {
   await fillField('Short name for widgets', 'Sodré');
   await fillField('Getting there', 'Behind the ferry terminal.');
   await pressControl('Add to the map');
-}
-
-async function returnToForeground() {
-  act(() => focusManager.setFocused(false));
-  act(() => focusManager.setFocused(true));
-  await advanceTime(5_000);
 }
 
 test('shows the selected suggestion on a single map', async () => {
@@ -72,6 +72,7 @@ test('a failed refetch keeps the queue and shows its age', async () => {
   api.routes[LIST_ROUTE] = failWithNetworkError;
 
   await returnToForeground();
+  await advanceTime(5_000);
 
   expect(screen.getByText('Three waxed ledges.')).toBeOnTheScreen();
   expect(screen.getByText('Last updated 11:10')).toBeOnTheScreen();
@@ -125,12 +126,13 @@ test('a refetch without the suggestion keeps the approval form', async () => {
   api.routes[LIST_ROUTE] = [];
 
   await returnToForeground();
+  await advanceTime(5_000);
 
   expect(screen.getByLabelText('Getting there')).toHaveDisplayValue('By ferry.');
 });
 
 test('says so when the suggestion to approve was already rejected', async () => {
-  await renderQueue({ [APPROVE_ROUTE]: respondAlreadyReviewed });
+  await renderQueue({ [APPROVE_ROUTE]: createAlreadyReviewedResponse });
 
   await approveSuggestion();
 
@@ -159,9 +161,9 @@ test('a confirmed rejection removes the suggestion', async () => {
 
 test.each([
   [/^That didn’t go through/, failWithNetworkError],
-  [/already been reviewed/, respondAlreadyReviewed],
-])('a failed rejection shows %s', async (expectedMessage, respond) => {
-  await renderQueue({ [REJECT_ROUTE]: respond });
+  [/already been reviewed/, createAlreadyReviewedResponse],
+])('a failed rejection shows %s', async (expectedMessage, createResponse) => {
+  await renderQueue({ [REJECT_ROUTE]: createResponse });
   await pressControl('Reject');
 
   await pressControl('Reject');

@@ -8,7 +8,8 @@ import { setDevicePosition, setLocationPermission } from '@test/device';
 import { createEstimate, createSpot } from '@test/factories';
 import { createPendingPromise } from '@test/fakeApi';
 import { adjustTimeSlider, emitMapReady, getPinImageName } from '@test/map';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
+import { pressControl } from '@test/userActions';
 
 const spots = [
   createSpot({ id: 'belem', name: 'Belém', nameShort: 'Belém', lat: 38.7, lon: -9.2 }),
@@ -27,15 +28,15 @@ async function renderMap({ belemStates = ['damp', 'dry'], almadaStates = ['dry']
 async function searchFromPosition(states) {
   setDevicePosition({ lat: 38.71, lon: -9.2 });
   await renderMap(states);
-  await pressButton('Nearest dry');
-  await pressButton('Use my location');
+  await pressControl('Nearest dry');
+  await pressControl('Use my location');
 }
 
 describe('start point', () => {
   test('gives the reason before it asks for location', async () => {
     await renderMap();
 
-    await pressButton('Nearest dry');
+    await pressControl('Nearest dry');
 
     expect(screen.getByText(/It never leaves your phone/)).toBeOnTheScreen();
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
@@ -46,7 +47,7 @@ describe('start point', () => {
     useLocationStore.setState({ preference: 'on' });
     await renderMap();
 
-    await pressButton('Nearest dry');
+    await pressControl('Nearest dry');
 
     expect(screen.getByText('Almada')).toBeOnTheScreen();
   });
@@ -55,7 +56,7 @@ describe('start point', () => {
     useLocationStore.setState({ preference: 'off' });
     await renderMap();
 
-    await pressButton('Nearest dry');
+    await pressControl('Nearest dry');
 
     expect(screen.getByText(/^Location is off/)).toBeOnTheScreen();
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
@@ -63,9 +64,9 @@ describe('start point', () => {
 
   test('opens the picker when location is denied', async () => {
     await renderMap();
-    await pressButton('Nearest dry');
+    await pressControl('Nearest dry');
 
-    await pressButton('Use my location');
+    await pressControl('Use my location');
 
     expect(screen.getByRole('heading', { name: 'Pick a start spot' })).toBeOnTheScreen();
     expect(screen.getByText(/^Location is blocked/)).toBeOnTheScreen();
@@ -75,8 +76,8 @@ describe('start point', () => {
     setLocationPermission(true);
     Location.getCurrentPositionAsync.mockImplementation(createPendingPromise);
     await renderMap();
-    await pressButton('Nearest dry');
-    await pressButton('Use my location');
+    await pressControl('Nearest dry');
+    await pressControl('Use my location');
 
     await advanceTime(8_000);
 
@@ -85,10 +86,10 @@ describe('start point', () => {
 
   test('can be a picked spot', async () => {
     await renderMap();
-    await pressButton('Nearest dry');
-    await pressButton('Pick a start spot');
+    await pressControl('Nearest dry');
+    await pressControl('Pick a start spot');
 
-    await pressButton(/Belém/);
+    await pressControl(/Belém/);
 
     expect(screen.getByText('Dry · South bank · 4.4 km from Belém')).toBeOnTheScreen();
   });
@@ -120,7 +121,7 @@ describe('result', () => {
   test('opens the spot', async () => {
     await searchFromPosition();
 
-    await pressButton(/Almada/);
+    await pressControl(/Almada/);
 
     expect(screen).toHavePathname('/spot/almada');
   });
@@ -149,7 +150,7 @@ describe('result', () => {
   test('can be closed', async () => {
     await searchFromPosition();
 
-    await pressButton('Close');
+    await pressControl('Close');
 
     expect(screen.queryByText('Almada')).toBeNull();
   });

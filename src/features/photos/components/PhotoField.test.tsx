@@ -4,9 +4,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { useReportQueueStore } from '@/core/storage/stores/reportQueueStore';
 import { createPendingPromise } from '@test/fakeApi';
-import { pressControl } from '@test/forms';
 import { fakeImageCodec, findBlurredArea, listTemporaryFiles, mockImagePicker } from '@test/photos';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { pressControl } from '@test/userActions';
 
 const REJECTION_MESSAGE = '1 photo couldn’t be blurred, so it was left out.';
 

@@ -3,9 +3,15 @@ import { AccessibilityInfo } from 'react-native';
 import { Overlay } from 'react-native-maps';
 
 import { emitConnectivity } from '@test/device';
-import { createErrorResponse, createPendingPromise, failWithNetworkError } from '@test/fakeApi';
+import {
+  createErrorResponse,
+  createPendingPromise,
+  failWithNetworkError,
+  findRequests,
+} from '@test/fakeApi';
 import { adjustTimeSlider, emitMapReady } from '@test/map';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
+import { pressControl } from '@test/userActions';
 
 const OLD_IMAGE_URI = 'data:image/png;base64,b2xk';
 const NEW_IMAGE_URI = 'data:image/png;base64,bmV3';
@@ -25,7 +31,7 @@ async function showRadar(routes = {}) {
     },
   });
   emitMapReady();
-  await pressButton('Show rain radar');
+  await pressControl('Show rain radar');
   return result;
 }
 
@@ -33,14 +39,10 @@ function getOverlayUri() {
   return screen.UNSAFE_getByType(Overlay).props.image.uri;
 }
 
-function countRequests(api, path) {
-  return api.requests.filter((request) => request.url.endsWith(path)).length;
-}
-
 test('requests no frames until it is turned on', async () => {
   const { api } = await renderApp('/');
 
-  expect(countRequests(api, '/radar/frames')).toBe(0);
+  expect(findRequests(api, 'GET /radar/frames')).toHaveLength(0);
 });
 
 test('labels a July frame from 14:00Z as 15:00', async () => {
@@ -64,7 +66,7 @@ test('starts at the latest frame and loops from the oldest', async () => {
 test('keeps the frame while paused', async () => {
   await showRadar();
 
-  await pressButton('Pause radar');
+  await pressControl('Pause radar');
   await advanceTime(1_500);
 
   expect(getOverlayUri()).toBe(NEW_IMAGE_URI);
@@ -82,7 +84,7 @@ test('starts paused when motion is reduced', async () => {
 test.each([
   ['offline', () => act(() => emitConnectivity(false))],
   ['at a forecast hour', () => adjustTimeSlider('increment')],
-  ['when turned off', () => pressButton('Hide rain radar')],
+  ['when turned off', () => pressControl('Hide rain radar')],
 ])('is hidden %s', async (_, hideRadar) => {
   await showRadar();
 
@@ -96,7 +98,7 @@ test('returns the slider to now when it is turned on', async () => {
   await showRadar();
   adjustTimeSlider('increment');
 
-  await pressButton('Show rain radar');
+  await pressControl('Show rain radar');
 
   expect(screen.getByLabelText('Forecast time')).toHaveAccessibilityValue({ now: 0 });
 });
@@ -106,8 +108,8 @@ test('does not download an image again on a refresh', async () => {
 
   await advanceTime(121_000);
 
-  expect(countRequests(api, '/radar/frames')).toBe(2);
-  expect(countRequests(api, '/radar/frames/2.png')).toBe(1);
+  expect(findRequests(api, 'GET /radar/frames')).toHaveLength(2);
+  expect(findRequests(api, 'GET /radar/frames/2.png')).toHaveLength(1);
 });
 
 test('skips a frame whose image fails to download', async () => {
@@ -145,7 +147,7 @@ test('loads the frames on retry after a failure', async () => {
   await advanceTime(5_000);
   api.routes['GET /radar/frames'] = { bounds, frames: [newFrame] };
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(getOverlayUri()).toBe(NEW_IMAGE_URI);
 });

@@ -2,10 +2,15 @@ import { screen } from 'expo-router/testing-library';
 
 import { useSettingsStore } from '@/core/storage/stores/settingsStore';
 import { MINUTE_MS, NOW } from '@test/factories';
-import { createErrorResponse, failWithNetworkError } from '@test/fakeApi';
-import { findRequests, pressControl } from '@test/forms';
+import {
+  createEmptyResponse,
+  createErrorResponse,
+  failWithNetworkError,
+  findRequests,
+} from '@test/fakeApi';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { createPhoto, createReport, storeQueuedReport } from '@test/reports';
+import { pressControl } from '@test/userActions';
 
 const LIST_ROUTE = 'GET /spots/monsanto/reports';
 const FLAG_ROUTE = 'POST /reports/report-1/flags';
@@ -113,7 +118,7 @@ test('the viewer steps from the pressed photo to the next', async () => {
 });
 
 test.each([
-  ['is accepted', () => new Response(null, { status: 204 })],
+  ['is accepted', createEmptyResponse],
   ['finds the report deleted', () => createErrorResponse(404, 'not_found')],
 ])('hides a report when its flag %s', async (_, createResponse) => {
   await renderReports(createNumberedReports([1]), { [FLAG_ROUTE]: createResponse });

@@ -5,9 +5,9 @@ import { ScrollView } from 'react-native';
 import { useReportQueueStore } from '@/core/storage/stores/reportQueueStore';
 import { createReportedEstimate, MINUTE_MS, NOW } from '@test/factories';
 import { createPendingPromise } from '@test/fakeApi';
-import { fillField, pressControl } from '@test/forms';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { countUploads, createReport, readUploads } from '@test/reports';
+import { fillField, pressControl } from '@test/userActions';
 
 const writeItem = AsyncStorage.setItem.getMockImplementation();
 

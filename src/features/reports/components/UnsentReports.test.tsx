@@ -3,9 +3,9 @@ import { screen } from 'expo-router/testing-library';
 import { nativePhotoStorage } from '@/core/adapters/photoStorage/nativePhotoStorage';
 import { MINUTE_MS, NOW } from '@test/factories';
 import { createErrorResponse, failWithNetworkError } from '@test/fakeApi';
-import { pressControl } from '@test/forms';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { countUploads, createReport, readUploads, storeQueuedReport } from '@test/reports';
+import { pressControl } from '@test/userActions';
 
 const routes = { 'POST /reports': createReport() };
 

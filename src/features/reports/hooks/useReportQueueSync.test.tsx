@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager } from '@tanstack/react-query';
 import { act, screen } from 'expo-router/testing-library';
 
 import { nativePhotoStorage } from '@/core/adapters/photoStorage/nativePhotoStorage';
@@ -9,6 +8,7 @@ import { createErrorResponse, createPendingPromise, failWithNetworkError } from 
 import { listTemporaryFiles, writeOriginalPhoto } from '@test/photos';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { countUploads, createReport, readUploads, storeQueuedReport } from '@test/reports';
+import { returnToForeground } from '@test/userActions';
 
 const ALL_RETRIES_MS = 16_000;
 
@@ -18,12 +18,6 @@ async function launchApp(uploadRoute = createReport()) {
 
 async function setConnectivity(isConnected) {
   act(() => emitConnectivity(isConnected));
-  await advanceTime();
-}
-
-async function returnToForeground() {
-  act(() => focusManager.setFocused(false));
-  act(() => focusManager.setFocused(true));
   await advanceTime();
 }
 

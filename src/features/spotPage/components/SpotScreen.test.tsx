@@ -12,7 +12,8 @@ import {
   NOW,
 } from '@test/factories';
 import { failWithNetworkError } from '@test/fakeApi';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
+import { pressControl } from '@test/userActions';
 
 function renderSpot(estimate = createEstimate()) {
   return renderApp('/spot/monsanto', { routes: { 'GET /estimates': [estimate] } });
@@ -155,8 +156,8 @@ test('going back from a nearby spot returns to the first spot', async () => {
   const spots = [createSpot(), createSpot({ id: 'campolide', name: 'Campolide' })];
   await renderApp('/spot/monsanto', { routes: { 'GET /spots': spots } });
 
-  await pressButton(/^Campolide/);
-  await pressButton('Back');
+  await pressControl(/^Campolide/);
+  await pressControl('Back');
 
   expect(screen).toHavePathname('/spot/monsanto');
 });

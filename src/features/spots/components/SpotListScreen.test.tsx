@@ -4,7 +4,8 @@ import { useLocationStore } from '@/core/storage/stores/locationStore';
 import { setDevicePosition } from '@test/device';
 import { createEstimate, createSpot } from '@test/factories';
 import { createErrorResponse, createPendingPromise } from '@test/fakeApi';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
+import { pressControl } from '@test/userActions';
 
 const spots = [
   createSpot({ id: 'geracoes', name: 'Parque das Gerações', area: 'coast', lon: -9.38 }),
@@ -122,7 +123,7 @@ test('a double tap on a row opens the spot once', async () => {
   fireEvent.press(row);
   fireEvent.press(row);
   await advanceTime();
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(screen).toHavePathname('/spots');
 });

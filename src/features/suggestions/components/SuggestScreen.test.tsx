@@ -1,10 +1,16 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createSuggestion } from '@test/admin';
-import { createErrorResponse, createPendingPromise, failWithNetworkError } from '@test/fakeApi';
-import { fillField, findRequests, pressControl, readRequestBodies } from '@test/forms';
+import {
+  createErrorResponse,
+  createPendingPromise,
+  failWithNetworkError,
+  findRequests,
+  readRequestBodies,
+} from '@test/fakeApi';
 import { createMapEvent, emitMapReady, getPin } from '@test/map';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { fillField, pressControl } from '@test/userActions';
 
 const ROUTE = 'POST /suggestions';
 const OUTSIDE_REGION_MESSAGE = 'That’s outside the Lisbon area that our weather data covers.';

@@ -5,6 +5,7 @@ import { useFavouritesStore } from '@/core/storage/stores/favouritesStore';
 import { setWidgetSpotId, useWidgetStore } from '@/core/storage/stores/widgetStore';
 import { createSpot } from '@test/factories';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { pressControl } from '@test/userActions';
 import {
   createTimeline,
   createWidgetInfo,
@@ -29,11 +30,6 @@ async function renderOnAndroid(url, { widgets = [], routes = {} } = {}) {
   await advanceTime();
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceTime();
-}
-
 test('tab 3 previews the selected kind in three styles, for the first favourite', async () => {
   useFavouritesStore.setState({ spotIds: ['tejo'] });
   await renderOnAndroid('/favourites');
@@ -52,7 +48,7 @@ test('offers a retry when the preview fails to load', async () => {
 test('"Pin to widget" makes the spot the default and leads to the steps', async () => {
   await renderOnAndroid('/spot/tejo');
 
-  await pressButton('Pin to widget');
+  await pressControl('Pin to widget');
 
   expect(useWidgetStore.getState().pinnedSpotId).toBe('tejo');
   expect(screen.getByText('Find Enxuto and drag a widget into place.')).toBeOnTheScreen();
@@ -63,7 +59,7 @@ test('adding a widget asks the launcher to pin it with the previewed spot', asyn
   await renderOnAndroid('/widgets');
 
   fireEvent.press(screen.getByRole('radio', { name: 'When it dries' }));
-  await pressButton('Add widget · Medium');
+  await pressControl('Add widget · Medium');
 
   expect(nativeWidgetModule.requestPinWidget).toHaveBeenCalledWith('DryTimeMedium');
   expect(useWidgetStore.getState().pinnedSpotId).toBe('monsanto');
@@ -73,7 +69,7 @@ test('points to the steps when the launcher cannot pin', async () => {
   nativeWidgetModule.requestPinWidget.mockResolvedValue(false);
   await renderOnAndroid('/widgets');
 
-  await pressButton('Add widget · Small');
+  await pressControl('Add widget · Small');
 
   expect(screen.getByText(/Follow the steps below/)).toBeOnTheScreen();
 });
@@ -82,8 +78,8 @@ test("changing an installed widget's spot redraws it", async () => {
   await setWidgetSpotId('1', 'monsanto');
   await renderOnAndroid('/widgets', { widgets: [createWidgetInfo('RainSmall')] });
 
-  await pressButton('Rain · Small');
-  await pressButton(/Tejo Park/);
+  await pressControl('Rain · Small');
+  await pressControl(/Tejo Park/);
 
   expect(screen.getByRole('button', { name: 'Rain · Small' })).toHaveTextContent(/Tejo Park/);
   expect(listWidgetTexts(getWidgetTree())).toContain('Tejo Park');
@@ -93,8 +89,8 @@ test('clearing local data unsets the widgets and erases their cache', async () =
   await setWidgetSpotId('1', 'monsanto');
   await renderOnAndroid('/settings', { widgets: [createWidgetInfo('RainSmall')] });
 
-  await pressButton(/Clear local data/);
-  await pressButton(/^Clear/);
+  await pressControl(/Clear local data/);
+  await pressControl(/^Clear/);
 
   expect(listWidgetTexts(getWidgetTree())).toContain('Choose a spot');
   expect((await AsyncStorage.getAllKeys()).join()).not.toContain('widgetSnapshot');

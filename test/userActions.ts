@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { advanceTime } from './renderApp';
 
@@ -15,11 +16,8 @@ export async function pressControl(name, role = 'button') {
   await advanceTime();
 }
 
-/** The JSON bodies that `api` received at `route`, such as "POST /suggestions". */
-export function readRequestBodies(api, route) {
-  return Promise.all(findRequests(api, route).map((request) => request.clone().json()));
-}
-
-export function findRequests(api, route) {
-  return api.requests.filter(({ method, url }) => `${method} ${new URL(url).pathname}` === route);
+export async function returnToForeground() {
+  act(() => focusManager.setFocused(false));
+  act(() => focusManager.setFocused(true));
+  await advanceTime();
 }
