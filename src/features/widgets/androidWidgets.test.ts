@@ -269,12 +269,14 @@ describe('actions', () => {
     expect(useAlertsStore.getState().alerts[0].notifyAt).toBe(Date.parse('2027-07-10T13:00+01:00'));
   });
 
-  test('a new widget takes the pinned spot, and an existing one keeps its own', async () => {
+  test.each([
+    ['a new widget takes the pinned spot', 2, 'Parque Expo'],
+    ['an existing widget ignores the pinned spot', 1, 'Skatepark de Monsanto'],
+  ])('%s', async (_, widgetId, expectedName) => {
     api.routes['GET /spots/expo/widget-timeline'] = createTimeline({ name: 'Parque Expo' });
     useWidgetStore.setState({ pinnedSpotId: 'expo' });
 
-    expect(await drawTexts('StatusSmall', { widgetId: 2 })).toContain('Parque Expo');
-    expect(await drawTexts('StatusSmall')).toContain('Skatepark de Monsanto');
+    expect(await drawTexts('StatusSmall', { widgetId })).toContain(expectedName);
   });
 
   test("deleting a widget erases its spot and that spot's timeline", async () => {

@@ -23,10 +23,15 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test.each(['ar', 'hi'])('%s has no letter spacing and a taller line', (language) => {
+test.each(['ar', 'hi'])('%s has no letter spacing', (language) => {
   renderOverline(language, 'IPMA');
 
   expect(screen.getByText('IPMA')).not.toHaveStyle({ letterSpacing: 0.8 });
+});
+
+test.each(['ar', 'hi'])('%s has a taller line', (language) => {
+  renderOverline(language, 'IPMA');
+
   expect(screen.getByText('IPMA')).toHaveStyle({ lineHeight: 18 });
 });
 

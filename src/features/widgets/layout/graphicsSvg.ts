@@ -3,8 +3,8 @@ import { STATE_ICON_PATHS } from '@/features/estimates/stateIconPaths';
 import type { Size } from '@/shared/geometry';
 import { colors } from '@/shared/theme/tokens';
 
-// Lucide's icons (ISC licence) as path data, because an Android widget cannot render components.
 const ICON_SIZE = { width: 24, height: 24 };
+// Lucide's icons (ISC licence) as path data, because an Android widget cannot render components.
 const ICON_PATHS: Record<SpotState | 'refresh', string> = {
   ...STATE_ICON_PATHS,
   refresh:
