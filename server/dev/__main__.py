@@ -5,7 +5,7 @@ import os
 import signal
 import socket
 from contextlib import ExitStack, suppress
-from typing import Annotated
+from typing import Annotated, NoReturn
 
 import typer
 import uvicorn
@@ -35,6 +35,7 @@ ADMIN_SECRET_PATH = SERVER_DIRECTORY.parent / "dev" / "admin-secret.json"
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 # The demo front leaves the region within hours, after which every spot would be dry.
 SCENARIO_RESTART_MINUTES = 30
+STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
 
 def run_dev_server(
@@ -47,7 +48,8 @@ def run_dev_server(
     spots: Annotated[bool, typer.Option(help="Import the launch spots.")] = True,
 ) -> None:
     configure_logging()
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, raise_interrupt_once)
     with suppress(KeyboardInterrupt), ExitStack() as stack:
         # A port in use stops a second server before it touches the first one's database.
         listener = stack.enter_context(open_listener(host, port))
@@ -81,6 +83,13 @@ def run_dev_server(
             typer.echo(f"Demo weather: set {', '.join(demo_setting_names)} for live data.")
         typer.echo(f"API: http://{host}:{listener.getsockname()[1]}")
         serve_api(app, listener)
+
+
+def raise_interrupt_once(*_: object) -> NoReturn:
+    """Under `npm run dev`, Ctrl-C arrives as several signals; none may abort the cleanup."""
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, signal.SIG_IGN)
+    raise KeyboardInterrupt
 
 
 def open_listener(host: str, port: int) -> socket.socket:
@@ -131,7 +140,10 @@ def serve_api(app: FastAPI, listener: socket.socket) -> None:
         allow_headers=["*"],
         expose_headers=["ETag", "Retry-After"],
     )
-    config = uvicorn.Config(cors_app, log_level="warning", timeout_graceful_shutdown=2)
+    # A second SIGINT cancels Uvicorn's lifespan task with a traceback, and `app` has no lifespan.
+    config = uvicorn.Config(
+        cors_app, log_level="warning", lifespan="off", timeout_graceful_shutdown=2
+    )
     uvicorn.Server(config).run([listener])
 
 

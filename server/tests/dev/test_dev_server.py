@@ -6,14 +6,17 @@ import signal
 import socket
 import subprocess
 import sys
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 
 import httpx
 import pytest
+from sqlalchemy import func, select
 
 from dev.__main__ import ADMIN_SECRET_PATH, open_listener, prepare_database, set_default_variables
 from dev.database import SERVER_DIRECTORY, drop_database, get_database_url
 from dev.weather.reset import WEATHER_SETTINGS
+from enxuto.database import create_database_engine
+from enxuto.weather.models import EnsembleForecast
 
 DEFAULTED_VARIABLES = [*WEATHER_SETTINGS, "TRANSLATION_API_URL", "ADMIN_SECRET"]
 
@@ -88,6 +91,22 @@ def test_sigterm_stops_the_api_worker_and_stand_ins(missing_database_url):
         process.send_signal(signal.SIGTERM)
 
         assert process.wait(timeout=30) == 0
+
+
+def test_repeated_sigint_does_not_abort_the_deletion_of_demo_weather(missing_database_url):
+    with start_dev_server(DATABASE_URL=missing_database_url) as (process, origin):
+        httpx.get(f"{origin}/health", timeout=30).raise_for_status()
+
+        while process.poll() is None:
+            process.send_signal(signal.SIGINT)
+            with suppress(subprocess.TimeoutExpired):
+                process.wait(timeout=0.002)
+
+    engine = create_database_engine(missing_database_url)
+    with engine.connect() as connection:
+        row_count = connection.scalar(select(func.count()).select_from(EnsembleForecast))
+    engine.dispose()
+    assert row_count == 0
 
 
 def test_variable_that_is_set_is_not_pointed_at_the_stand_in(monkeypatch):
