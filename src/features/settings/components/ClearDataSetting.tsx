@@ -19,6 +19,8 @@ export function ClearDataSetting() {
 
   return (
     <>
+      {isSuccess && <Notice icon={Check} message={t('settings.clearDataDone')} />}
+      {isError && <Notice tone="error" icon={CircleAlert} message={t('settings.clearDataError')} />}
       <RowGroup>
         <ButtonRow
           isDestructive
@@ -27,8 +29,6 @@ export function ClearDataSetting() {
           onPress={() => setIsConfirming(true)}
         />
       </RowGroup>
-      {isSuccess && <Notice icon={Check} message={t('settings.clearDataDone')} />}
-      {isError && <Notice tone="error" icon={CircleAlert} message={t('settings.clearDataError')} />}
       {isConfirming && (
         <ConfirmationSheet
           isDestructive
