@@ -7,10 +7,12 @@ import { useSettingsStore } from '@/core/storage/stores/settingsStore';
 import { isRightToLeftLanguage } from '@/shared/locales';
 import { colors } from '@/shared/theme/tokens';
 
-// On a phone, a Text's `left` alignment is the start of the layout direction, and no icon shrinks.
+// On a phone, a Text is never wider than its parent, its `left` alignment is the start of the
+// layout direction, and nothing shrinks by default.
 // Tab labels have the font of all other text, and a Switch keeps its `thumbColor` when it is on.
 // A multiline TextInput grows with its text.
 const NATIVE_LAYOUT_CSS = `
+  :where([dir='auto']) { flex-shrink: 0; min-width: 0; max-width: 100%; }
   button { text-align: start; }
   [dir='auto'][style*='text-align: left'] {
     text-align: -webkit-match-parent !important;

@@ -1,5 +1,5 @@
 // The content that the tours show. Routes serve it, so that no tour writes to the shared database.
-import { findModeledSpot } from './api';
+import { fetchSpots, findModeledSpot } from './api';
 import { API_URL } from './environment';
 import { GROUND_PHOTO_PATH } from './reports';
 
@@ -64,6 +64,21 @@ export function routeJson(page, pathname, json) {
     (url) => url.origin === API_URL && url.pathname === pathname,
     (route) => route.fulfill({ json }),
   );
+}
+
+/** Returns a spot that never dries, one without a forecast and one without an estimate. */
+export async function routeEstimatesWithoutDryTime(page) {
+  const [first, second, third] = await fetchSpots();
+  const soaked = { state: 'soaked', dryAt: null, dryWindows: [] };
+  const hourly = first.estimate.hourly.map((entry) => ({ ...entry, state: 'soaked' }));
+  await routeJson(page, '/estimates', [
+    { ...first.estimate, ...soaked, hourly },
+    { ...second.estimate, ...soaked, hourly: [] },
+  ]);
+  await page.route(`${API_URL}/spots/*/reports*`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  return [first, second, third];
 }
 
 /** Stores `language`, `fontScale` and a failed report, and returns the spot that has the reports. */

@@ -1,7 +1,7 @@
 // Every screen, sheet and main state. A tour visits several, because a page load is slow.
 import { API_URL } from './environment';
 import { GROUND_PHOTO_PATH, BLUR_TIMEOUT_MS } from './reports';
-import { routeJson } from './tourData';
+import { routeEstimatesWithoutDryTime, routeJson } from './tourData';
 import { adminSecret } from '../../dev/admin-secret.json';
 
 async function visitMap({ page, spot, getControl, getText, pressControl, visitState, visitSheet }) {
@@ -167,8 +167,19 @@ async function visitFallbacks({ page, getText, pressControl, visitState }) {
   await routeJson(page, '/spots', []);
   await pressControl('common.retry');
   await visitTabs('empty', getText('spots.emptyMessage'));
+}
+
+async function visitSpotFallbacks({ page, getText, pressControl, visitState, navigateBack }) {
+  const spots = await routeEstimatesWithoutDryTime(page);
   await page.goto('/spot/removed');
   await visitState('removed spot', getText('spots.removedMessage'));
+  await pressControl('spots.showAll');
+  for (const { name } of spots) {
+    await page.getByRole('searchbox').fill(name);
+    await page.getByRole('button', { name: `${name},` }).click();
+    await visitState(name, getText('reports.empty'));
+    await navigateBack();
+  }
 }
 
 export const TOURS = {
@@ -177,4 +188,5 @@ export const TOURS = {
   'report screens': visitReportForm,
   'settings and curator screens': visitSettings,
   'loading, error and empty states': visitFallbacks,
+  'spots without a dry time': visitSpotFallbacks,
 };

@@ -5,7 +5,7 @@ import { getLisbonHour } from '@/core/time/lisbonTime';
 type AxisTick = { index: number; label: string };
 
 // Shares of the axis that stay free, for the "Now" label and for half of the last label.
-const START_MARGIN = 0.2;
+const START_MARGIN = 0.28;
 const END_MARGIN = 0.04;
 
 /** Ticks at the Lisbon hours that are a multiple of `stepHours`. Midnight shows the weekday. */

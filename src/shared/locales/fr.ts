@@ -49,7 +49,7 @@ export const fr: Translations = {
     settings: 'Réglages',
   },
   time: {
-    now: 'Maintenant',
+    now: 'Maint.',
     justNow: 'à l’instant',
     minutesAgo: 'il y a %{count} min',
     hoursAgo: 'il y a %{count} h',

@@ -203,7 +203,7 @@ export const ja: Translations = {
     lucide: 'アイコン、ISCライセンス',
   },
   map: {
-    dryCount: '%{spotCount}か所中%{dryCount}か所ドライ',
+    dryCount: 'ドライ %{dryCount}/%{spotCount}か所',
     reported: 'レポートあり',
     suggestSpot: 'スポットを提案',
     overlappingSpots: 'この付近のスポット',
@@ -346,7 +346,7 @@ export const ja: Translations = {
       alreadyReviewed: 'この提案は審査済みです。',
     },
     spots: {
-      all: 'すべてのスポット',
+      all: '全スポット',
       add: 'スポットを追加',
       edit: 'スポットを編集',
       emptyMessage: '最初のスポットを追加すると、全員のマップに表示されます。',
@@ -361,7 +361,7 @@ export const ja: Translations = {
       save: '変更を保存',
     },
     reports: {
-      title: '通報されたレポート',
+      title: '通報一覧',
       emptyTitle: '通報なし',
       emptyMessage: 'スケーターが通報したレポートがここに届きます。',
       flagCount: {

@@ -385,7 +385,7 @@ export const nl: Translations = {
         'De notitie en foto’s worden voor iedereen verwijderd. Je kunt dit niet ongedaan maken.',
     },
     providers: {
-      title: 'Gegevensbronnen',
+      title: 'Databronnen',
       allWorking: 'Alles werkt',
       outageCount: {
         one: '%{count} heeft aandacht nodig',

@@ -16,6 +16,7 @@ import { useSpots } from '@/features/spots/hooks/useSpots';
 import { Button } from '@/shared/components/Button';
 import { FixedPanel } from '@/shared/components/FixedPanel';
 import { IconButton } from '@/shared/components/IconButton';
+import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
 import { colors, radii, spacing } from '@/shared/theme/tokens';
 
 import { DryCountCard } from './DryCountCard';
@@ -52,6 +53,8 @@ export function MapScreen() {
   const nearestDry = startPoint && findNearestDry(spots, startPoint, hourOffset);
   const { mapRef, camera, setCamera, fitSpotsOnce } = useMapCamera(spots, nearestDry?.spot ?? null);
   const hasSpots = spots.length > 0;
+  // With large text, the window is too short for both cards.
+  const isDryCountHidden = useIsTextLarge() && Boolean(nearestDry);
 
   function toggleRadar() {
     setIsRadarEnabled(!isRadarVisible);
@@ -78,7 +81,7 @@ export function MapScreen() {
           style={[styles.header, { paddingTop: Math.max(insets.top, spacing.md) + spacing.sm }]}
         >
           <View style={styles.summary}>
-            {(hasSpots || status === 'loading') && (
+            {(hasSpots || status === 'loading') && !isDryCountHidden && (
               <DryCountCard spots={spots} hourOffset={hourOffset} />
             )}
             {hasSpots && <LastUpdatedNotice style={styles.notice} />}

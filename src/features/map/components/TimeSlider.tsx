@@ -22,7 +22,6 @@ import {
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 28;
 const THUMB_SIZE = 22;
-const TICK_HOUR_OFFSETS = [3, 6, 9, 12];
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type Props = {
@@ -39,7 +38,11 @@ export function TimeSlider({ spots, hourOffset, onChange }: Props) {
   const [width, setWidth] = useState(1);
   const timeline = createTimeline(spots, now);
   const maxDryCount = Math.max(...timeline.map((hour) => hour.dryCount), 1);
-  const timeLabel = hourOffset === 0 ? t('time.now') : formatHour(getHourTime(now, hourOffset));
+  const timeLabel = hourOffset === 0 ? t('time.now') : formatOffset(hourOffset);
+
+  function formatOffset(offset: number): string {
+    return formatHour(getHourTime(now, offset));
+  }
 
   function selectHour(requestedOffset: number) {
     const nextOffset = Math.min(Math.max(requestedOffset, 0), MAX_HOUR_OFFSET);
@@ -107,14 +110,13 @@ export function TimeSlider({ spots, hourOffset, onChange }: Props) {
             ))}
           </View>
           <View style={styles.ticks}>
-            <View style={styles.firstTick}>
-              <ChartLabel>{t('time.now')}</ChartLabel>
+            <ChartLabel style={styles.tick}>{t('time.now')}</ChartLabel>
+            <ChartLabel style={[styles.tick, styles.innerTick]}>{formatOffset(4)}</ChartLabel>
+            <View style={styles.column} />
+            <ChartLabel style={[styles.tick, styles.innerTick]}>{formatOffset(8)}</ChartLabel>
+            <View style={[styles.tick, styles.lastTick]}>
+              <ChartLabel>{formatOffset(MAX_HOUR_OFFSET)}</ChartLabel>
             </View>
-            {TICK_HOUR_OFFSETS.map((offset) => (
-              <View key={offset} style={offset === MAX_HOUR_OFFSET ? styles.lastTick : styles.tick}>
-                <ChartLabel>{formatHour(getHourTime(now, offset))}</ChartLabel>
-              </View>
-            ))}
           </View>
         </View>
       </GestureDetector>
@@ -149,7 +151,7 @@ const styles = StyleSheet.create({
   thumb: { borderRadius: THUMB_SIZE / 2, backgroundColor: colors.accent },
   // The flex values count columns, which centres each inner label under its hour.
   ticks: { flexDirection: 'row', marginTop: 2 },
-  firstTick: { flex: 2, alignItems: 'flex-start' },
-  tick: { flex: 3, alignItems: 'center' },
-  lastTick: { flex: 2, alignItems: 'flex-end' },
+  tick: { flex: 3 },
+  innerTick: { textAlign: 'center' },
+  lastTick: { alignItems: 'flex-end' },
 });

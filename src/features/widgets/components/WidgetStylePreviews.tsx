@@ -12,7 +12,6 @@ import { IconButton } from '@/shared/components/IconButton';
 import { LoadError } from '@/shared/components/LoadError';
 import { Skeleton, SkeletonBlock } from '@/shared/components/Skeleton';
 import type { Size } from '@/shared/geometry';
-import { useIsTextLarge } from '@/shared/hooks/useIsTextLarge';
 import { joinDetails } from '@/shared/text';
 import { radii, spacing } from '@/shared/theme/tokens';
 
@@ -38,7 +37,6 @@ export function WidgetStylePreviews({ kind, spotId, onAdd }: Props) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const now = useNow();
-  const isTextLarge = useIsTextLarge();
   const rowWidth = Math.min(useWindowDimensions().width - 2 * spacing.lg, MAX_ROW_WIDTH);
   const hiddenReportIds = useHiddenReportsStore((state) => state.reportIds);
   const query = useQuery({ ...createSnapshotQuery(spotId), subscribed: useIsFocused() });
@@ -55,7 +53,7 @@ export function WidgetStylePreviews({ kind, spotId, onAdd }: Props) {
   return (
     <View style={styles.previews}>
       {listPreviewSizes(rowWidth).map(({ style, ...size }) => (
-        <View key={style} style={[styles.preview, { width: isTextLarge ? rowWidth : size.width }]}>
+        <View key={style} style={[styles.preview, { minWidth: size.width }]}>
           <View style={styles.caption}>
             <AppText variant="labelStrong" style={styles.styleName}>
               {t(`widgets.styles.${style}`)}
@@ -83,7 +81,8 @@ export function WidgetStylePreviews({ kind, spotId, onAdd }: Props) {
 
 const styles = StyleSheet.create({
   previews: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  preview: { gap: spacing.sm },
+  // A caption wider than its preview moves the next preview to a new row.
+  preview: { flexGrow: 1, gap: spacing.sm, maxWidth: '100%' },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  styleName: { flex: 1 },
+  styleName: { flexGrow: 1, flexShrink: 1 },
 });
