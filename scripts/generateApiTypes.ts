@@ -4,7 +4,15 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 const OPENAPI_PATH = 'server/openapi.json';
 const OUTPUT_DIRECTORY = 'src/core/api/generated';
-const CONSTRAINT_KEYWORDS = ['minLength', 'maxLength', 'minimum', 'maximum', 'maxItems', 'x-maxBytes', 'x-maxSidePx'];
+const CONSTRAINT_KEYWORDS = [
+  'minLength',
+  'maxLength',
+  'minimum',
+  'maximum',
+  'maxItems',
+  'x-maxBytes',
+  'x-maxSidePx',
+];
 
 type JsonSchema = { anyOf?: JsonSchema[]; properties?: Record<string, JsonSchema> };
 

@@ -13,7 +13,9 @@ export function UnsentReports({ spotId }: Props) {
   const { t } = useLocalizer();
   const queuedReports = useReportQueueStore((state) => state.queuedReports);
   const isAllSpots = spotId === undefined;
-  const reports = queuedReports.filter((report) => isAllSpots || report.spotId === spotId).reverse();
+  const reports = queuedReports
+    .filter((report) => isAllSpots || report.spotId === spotId)
+    .reverse();
 
   if (reports.length === 0) {
     return null;

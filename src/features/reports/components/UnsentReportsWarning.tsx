@@ -11,5 +11,7 @@ export function UnsentReportsWarning() {
   if (count === 0) {
     return null;
   }
-  return <Notice tone="error" icon={CircleAlert} message={t('reports.clearDataWarning', { count })} />;
+  return (
+    <Notice tone="error" icon={CircleAlert} message={t('reports.clearDataWarning', { count })} />
+  );
 }
