@@ -79,13 +79,13 @@ def _read_text(path: Path) -> str:
         raise CsvError(f"cannot read {path}: {error.strerror}") from None
 
 
-def _normalise_label(label: str) -> str:
+def _normalize_label(label: str) -> str:
     return re.sub(r"[\W_]", "", label).casefold()
 
 
 def _count_known_columns(cells: list[str], row_model: type[BaseModel]) -> int:
-    labels = {_normalise_label(cell) for cell in cells}
-    return sum(_normalise_label(column) in labels for column in row_model.model_fields)
+    labels = {_normalize_label(cell) for cell in cells}
+    return sum(_normalize_label(column) in labels for column in row_model.model_fields)
 
 
 def _count_header_matches(text: str, delimiter: str, row_model: type[BaseModel]) -> int:
@@ -108,10 +108,10 @@ def _split_rows(text: str, delimiter: str) -> dict[int, list[str]]:
 def _find_column_indices(
     header_number: int, header: list[str], row_model: type[BaseModel]
 ) -> dict[str, int]:
-    labels = [_normalise_label(cell) for cell in header]
+    labels = [_normalize_label(cell) for cell in header]
     column_indices, missing_columns = {}, []
     for column, field in row_model.model_fields.items():
-        label = _normalise_label(column)
+        label = _normalize_label(column)
         if labels.count(label) > 1:
             raise CsvError(format_cell_error(header_number, column, "the header is repeated"))
         if label in labels:
@@ -136,8 +136,8 @@ def _convert_cell(cell: str, annotation: object) -> str:
         if cell_type is float or float in get_args(cell_type):
             return cell.replace(",", ".").replace("\N{MINUS SIGN}", "-")
         if isinstance(cell_type, type) and issubclass(cell_type, StrEnum):
-            members = {_normalise_label(member): member.value for member in cell_type}
-            return members.get(_normalise_label(cell), cell)
+            members = {_normalize_label(member): member.value for member in cell_type}
+            return members.get(_normalize_label(cell), cell)
     return cell
 
 

@@ -73,7 +73,7 @@ def build_api() -> FastAPI:
     return app
 
 
-def initialise_state(app: FastAPI, settings: Settings, session_factory: SessionFactory) -> None:
+def initialize_state(app: FastAPI, settings: Settings, session_factory: SessionFactory) -> None:
     app.state.settings = settings
     app.state.session_factory = session_factory
     app.state.write_limiter = create_write_limiter()
@@ -90,5 +90,5 @@ def create_app() -> FastAPI:
         raise SystemExit(STARTUP_FAILURE_STATUS) from None
     install_access_log_filter()
     app = build_api()
-    initialise_state(app, settings, session_factory)
+    initialize_state(app, settings, session_factory)
     return app

@@ -14,7 +14,7 @@ from dev.database import (
     migrate_database,
 )
 from enxuto.database import Base, create_database_engine, create_session_factory
-from enxuto.main import build_api, initialise_state
+from enxuto.main import build_api, initialize_state
 from enxuto.settings import Settings
 
 TEST_DATABASE_NAME = f"enxuto_test_{os.getpid()}"
@@ -74,7 +74,7 @@ def shared_app():
 
 @pytest.fixture
 def app(shared_app, settings, session_factory):
-    initialise_state(shared_app, settings, session_factory)
+    initialize_state(shared_app, settings, session_factory)
     return shared_app
 
 

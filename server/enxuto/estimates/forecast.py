@@ -43,7 +43,7 @@ def compute_forecasts(
     )
     # Rounding down keeps a chance just under the percentile from being displayed as 70%.
     dry_percentages = 100 * (member_state_indices == DRY_INDEX).sum(axis=1) // member_count
-    weather = _summarise_weather(members)
+    weather = _summarize_weather(members)
 
     return [
         [
@@ -84,7 +84,7 @@ def _get_minimum_index(current: CurrentState, hour: datetime) -> int:
     return SPOT_STATES.index(current.state) if is_reported else DRY_INDEX
 
 
-def _summarise_weather(members: WeatherVariables) -> dict[str, FloatArray]:
+def _summarize_weather(members: WeatherVariables) -> dict[str, FloatArray]:
     """Return each weather field of HourlyForecast, with shape (hours, points)."""
     rain_mm = members.precipitation_mm[1:]
     return {

@@ -11,7 +11,7 @@ from pydantic import AfterValidator
 UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
 
-def normalise_user_text(text: str) -> str:
+def normalize_user_text(text: str) -> str:
     """Strip `text` and convert CRLF, which multipart clients send for a line break, to LF."""
     if match := UNSTORABLE_CHARACTER.search(text):
         raise ValueError(f"text must not contain U+{ord(match.group()):04X}")
@@ -19,7 +19,7 @@ def normalise_user_text(text: str) -> str:
 
 
 # A length constraint on this type counts the code points of the normalised text.
-UserText = Annotated[str, AfterValidator(normalise_user_text)]
+UserText = Annotated[str, AfterValidator(normalize_user_text)]
 
 DeviceHashHeader = Annotated[
     str,

@@ -17,8 +17,8 @@ def compute_rain_mask(rates_mm_h: NDArray[np.float32]) -> NDArray[np.bool_]:
     Ground clutter north of Lisbon exceeds 10 mm/h, but its patches are narrower than a core.
     """
     is_strong = rates_mm_h >= CLUTTER_THRESHOLD_MM_H
-    is_core_centre = ~_dilate_mask(~is_strong, CORE_RADIUS_PIXELS)
-    return is_strong & _dilate_mask(is_core_centre, SURROUNDINGS_RADIUS_PIXELS)
+    is_core_center = ~_dilate_mask(~is_strong, CORE_RADIUS_PIXELS)
+    return is_strong & _dilate_mask(is_core_center, SURROUNDINGS_RADIUS_PIXELS)
 
 
 def _dilate_mask(mask: NDArray[np.bool_], radius: int) -> NDArray[np.bool_]:

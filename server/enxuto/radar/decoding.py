@@ -37,5 +37,5 @@ def extract_rates(frame: Image.Image, window: PixelWindow) -> NDArray[np.float32
     margin = MEDIAN_SIZE // 2
     box = (window.left - margin, window.top - margin, window.right + margin, window.bottom + margin)
     rates_mm_h = convert_to_rates(np.asarray(frame.crop(box).convert("RGBA")))
-    neighbourhoods = sliding_window_view(rates_mm_h, (MEDIAN_SIZE, MEDIAN_SIZE))
-    return compute_valid_median(neighbourhoods.reshape(*window.shape, -1), axis=-1)
+    neighborhoods = sliding_window_view(rates_mm_h, (MEDIAN_SIZE, MEDIAN_SIZE))
+    return compute_valid_median(neighborhoods.reshape(*window.shape, -1), axis=-1)

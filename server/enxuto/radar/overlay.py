@@ -19,7 +19,7 @@ OVERLAY_BOUNDS = compute_bounds(OVERLAY_WINDOW)
 ANIMATION_PERIOD = timedelta(hours=1)
 
 # The lowest rate of each class in mm/h, and its RGBA colour.
-COLOUR_RAMP = {
+COLOR_RAMP = {
     CLUTTER_THRESHOLD_MM_H: "2B6CC466",
     1.0: "3F8AE085",
     2.0: "5AB0FF99",
@@ -39,9 +39,9 @@ class OverlayImage:
 def render_overlay(frame: Image.Image) -> OverlayImage:
     rates_mm_h = extract_rates(frame, OVERLAY_WINDOW)
     rates_mm_h[~compute_rain_mask(rates_mm_h)] = 0
-    class_indices = np.digitize(rates_mm_h, list(COLOUR_RAMP)).astype(np.uint8)
+    class_indices = np.digitize(rates_mm_h, list(COLOR_RAMP)).astype(np.uint8)
     image = Image.fromarray(class_indices)
-    image.putpalette(bytes.fromhex("".join([TRANSPARENT, *COLOUR_RAMP.values()])), "RGBA")
+    image.putpalette(bytes.fromhex("".join([TRANSPARENT, *COLOR_RAMP.values()])), "RGBA")
     buffer = BytesIO()
     image.save(buffer, "PNG")
     return OverlayImage(buffer.getvalue(), has_rain=bool(class_indices.any()))

@@ -21,10 +21,10 @@ def _pack_rgb(pixels: NDArray[np.uint8]) -> NDArray[np.int32]:
 
 def convert_to_rates(rgba: NDArray[np.uint8]) -> NDArray[np.float32]:
     """Return mm/h: 0 if transparent, NaN for the black coastline and other unknown colours."""
-    rates_by_colour = dict(zip(_pack_rgb(PALETTE_RGB), PALETTE_RATES_MM_H, strict=True))
+    rates_by_color = dict(zip(_pack_rgb(PALETTE_RGB), PALETTE_RATES_MM_H, strict=True))
     is_opaque = rgba[..., 3] > 0
-    colours, colour_indices = np.unique(_pack_rgb(rgba)[is_opaque], return_inverse=True)
-    colour_rates = np.array([rates_by_colour.get(colour, np.nan) for colour in colours])
+    colors, color_indices = np.unique(_pack_rgb(rgba)[is_opaque], return_inverse=True)
+    color_rates = np.array([rates_by_color.get(color, np.nan) for color in colors])
     rates_mm_h = np.zeros(is_opaque.shape, dtype=np.float32)
-    rates_mm_h[is_opaque] = colour_rates[colour_indices]
+    rates_mm_h[is_opaque] = color_rates[color_indices]
     return rates_mm_h

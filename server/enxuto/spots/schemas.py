@@ -9,27 +9,27 @@ from pydantic import BeforeValidator, Field
 
 from enxuto.enums import Cover, Surface
 from enxuto.geography import REGION
-from enxuto.guards.inputs import normalise_user_text
+from enxuto.guards.inputs import normalize_user_text
 from enxuto.schemas import Schema
 from enxuto.spots.models import Area, SpotStatus
 
 
-def normalise_text(value: object) -> object:
+def normalize_text(value: object) -> object:
     """Compose accents (NFC), so that a letter counts as one character however it was typed."""
     if not isinstance(value, str):
         return value
-    return unicodedata.normalize("NFC", normalise_user_text(value))
+    return unicodedata.normalize("NFC", normalize_user_text(value))
 
 
-def _normalise_line(value: object) -> object:
-    text = normalise_text(value)
+def _normalize_line(value: object) -> object:
+    text = normalize_text(value)
     return " ".join(text.split()) if isinstance(text, str) else text
 
 
 class BasicSpotFields(Schema):
     """The fields that a suggestion has in common with a spot."""
 
-    name: Annotated[str, Field(min_length=3, max_length=60), BeforeValidator(_normalise_line)]
+    name: Annotated[str, Field(min_length=3, max_length=60), BeforeValidator(_normalize_line)]
     lat: float = Field(ge=REGION.south, le=REGION.north)
     lon: float = Field(ge=REGION.west, le=REGION.east)
     surface: Surface
@@ -37,9 +37,9 @@ class BasicSpotFields(Schema):
 
 
 class SpotFields(BasicSpotFields):
-    name_short: Annotated[str, Field(min_length=1, max_length=12), BeforeValidator(_normalise_line)]
+    name_short: Annotated[str, Field(min_length=1, max_length=12), BeforeValidator(_normalize_line)]
     area: Area
-    access: Annotated[str, Field(min_length=1, max_length=500), BeforeValidator(normalise_text)]
+    access: Annotated[str, Field(min_length=1, max_length=500), BeforeValidator(normalize_text)]
 
 
 class SpotCreateRequest(SpotFields):

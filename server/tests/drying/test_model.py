@@ -101,7 +101,7 @@ def test_two_percent_of_the_run_off_stays_as_puddles():
     assert compute_depth_mm(0, rain_rate_mm_h=5.2) == 0.3
 
 
-def test_depth_is_limited_to_half_a_millimetre():
+def test_depth_is_limited_to_half_a_millimeter():
     assert compute_depth_mm(0, rain_rate_mm_h=60) == 0.5
 
 

@@ -45,7 +45,7 @@ def assert_never_drier(states, reference_states):
 
 
 @given(WEATHER, SPOTS, st.floats(0, 0.5))
-def test_depth_stays_between_zero_and_half_a_millimetre(weather, spots, start_depth_mm):
+def test_depth_stays_between_zero_and_half_a_millimeter(weather, spots, start_depth_mm):
     states = simulate_states(weather, spots, start_depth_mm)
 
     assert all(0 <= state.water_depth_mm <= 0.5 for state in states)

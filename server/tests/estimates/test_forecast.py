@@ -62,7 +62,7 @@ def test_entry_describes_the_ground_at_the_top_of_its_hour(session, spot):
     assert list_states(compute_estimate(session, spot), 5) == ["dry", "dry", "dry", "soaked", "dry"]
 
 
-def test_rain_is_the_member_mean_and_its_chance_the_share_with_a_tenth_of_a_millimetre(
+def test_rain_is_the_member_mean_and_its_chance_the_share_with_a_tenth_of_a_millimeter(
     session, spot
 ):
     rain_mm = [[0.0], [0.09], [0.1], [3.81]]
@@ -81,7 +81,7 @@ def test_temperature_is_the_value_at_the_top_of_the_hour(session, spot):
     assert [entry.temp_c for entry in hourly[:3]] == [10.0, 21.5, 10.0]
 
 
-def test_wind_of_10_metres_per_second_is_36_kmh(session, spot):
+def test_wind_of_10_meters_per_second_is_36_kmh(session, spot):
     create_ensemble(session, get_time(0), wind_speed_m_s=10.0)
 
     assert compute_estimate(session, spot).hourly[0].wind_kmh == 36.0

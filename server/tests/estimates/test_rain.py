@@ -109,7 +109,7 @@ def test_latest_frame_does_not_apply_during_an_outage(session):
 
 
 @pytest.mark.parametrize(("rate_mm_h", "expected_mm"), [(0.49, 0.0), (0.5, 0.25)])
-def test_radar_under_half_a_millimetre_per_hour_is_clutter(session, rate_mm_h, expected_mm):
+def test_radar_under_half_a_millimeter_per_hour_is_clutter(session, rate_mm_h, expected_mm):
     create_radar_frames(session, get_time(14), get_time(14, 30), rate_mm_h)
 
     assert sum_rain_mm(session, get_time(14), get_time(14, 30)) == expected_mm

@@ -144,7 +144,7 @@ def test_dew_does_not_supersede_a_dry_report(session, spot):
 @pytest.mark.parametrize(
     ("age_minutes", "expected"), [(1, ("puddles", "report")), (15, ("soaked", "model"))]
 )
-def test_heavy_rain_supersedes_a_puddles_report_after_one_millimetre(
+def test_heavy_rain_supersedes_a_puddles_report_after_one_millimeter(
     session, spot, age_minutes, expected
 ):
     create_radar_frames(session, get_time(14), get_time(14, 30), 4.0)

@@ -26,7 +26,7 @@ def test_new_database_has_no_estimates(client):
     assert client.get("/estimates").json() == []
 
 
-def test_estimate_is_serialised_in_camel_case_with_utc_times(client, session, spot):
+def test_estimate_is_serialized_in_camel_case_with_utc_times(client, session, spot):
     create_ensemble(session, get_time(0))
     refresh_estimates(session)
 

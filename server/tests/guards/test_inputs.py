@@ -14,7 +14,7 @@ def test_user_text_refuses_unstorable_characters(text, code_point):
         Comment(text=text)
 
 
-def test_length_is_counted_after_normalisation():
+def test_length_is_counted_after_normalization():
     assert Comment(text=" 🛹\r\nb ").text == "🛹\nb"
 
 

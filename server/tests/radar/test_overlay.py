@@ -4,7 +4,7 @@ import pytest
 from PIL import Image
 
 from enxuto.radar.overlay import OVERLAY_WINDOW, render_overlay
-from tests.weather.responses import LISBON_BOX, RAMP_COLOURS, draw_frame
+from tests.weather.responses import LISBON_BOX, RAMP_COLORS, draw_frame
 
 COASTLINE = ("black", (500, 1249, 700, 1250))
 SMALL_BOX = (607, 1245, 615, 1253)
@@ -18,8 +18,8 @@ def render_lisbon_pixel(*rectangles):
 @pytest.mark.parametrize(
     ("rate_mm_h", "expected_rgba"), [(0.5, "2b6cc466"), (2, "5ab0ff99"), (20, "f0e1ffd6")]
 )
-def test_rain_is_recoloured_to_the_translucent_blue_ramp(rate_mm_h, expected_rgba):
-    assert render_lisbon_pixel((RAMP_COLOURS[rate_mm_h], LISBON_BOX)) == expected_rgba
+def test_rain_is_recolored_to_the_translucent_blue_ramp(rate_mm_h, expected_rgba):
+    assert render_lisbon_pixel((RAMP_COLORS[rate_mm_h], LISBON_BOX)) == expected_rgba
 
 
 def test_pixel_without_echo_is_transparent():
@@ -27,26 +27,26 @@ def test_pixel_without_echo_is_transparent():
 
 
 def test_coastline_leaves_no_gap_in_rain():
-    assert render_lisbon_pixel((RAMP_COLOURS[2], LISBON_BOX), COASTLINE) == "5ab0ff99"
+    assert render_lisbon_pixel((RAMP_COLORS[2], LISBON_BOX), COASTLINE) == "5ab0ff99"
 
 
 def test_small_echo_near_a_rain_area_is_kept():
-    rain_area = (RAMP_COLOURS[2], (560, 1230, 590, 1260))
+    rain_area = (RAMP_COLORS[2], (560, 1230, 590, 1260))
 
-    assert render_lisbon_pixel(rain_area, (RAMP_COLOURS[2], SMALL_BOX)) == "5ab0ff99"
+    assert render_lisbon_pixel(rain_area, (RAMP_COLORS[2], SMALL_BOX)) == "5ab0ff99"
 
 
 def test_rain_over_the_sea_to_the_west_counts_as_rain():
-    assert render_overlay(draw_frame((RAMP_COLOURS[2], (430, 1230, 460, 1260)))).has_rain
+    assert render_overlay(draw_frame((RAMP_COLORS[2], (430, 1230, 460, 1260)))).has_rain
 
 
 @pytest.mark.parametrize(
     "rectangle",
     [
         COASTLINE,
-        (RAMP_COLOURS[0.1], LISBON_BOX),
-        (RAMP_COLOURS[20], SMALL_BOX),
-        (RAMP_COLOURS[20], (680, 630, 740, 690)),
+        (RAMP_COLORS[0.1], LISBON_BOX),
+        (RAMP_COLORS[20], SMALL_BOX),
+        (RAMP_COLORS[20], (680, 630, 740, 690)),
     ],
     ids=["coastline", "weak echo", "small isolated echo", "rain over Porto"],
 )

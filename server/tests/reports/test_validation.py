@@ -10,7 +10,7 @@ from tests.photos.images import create_jpeg
 from tests.reports.requests import build_report_parts, build_report_request, post_report
 
 
-def summarise_error(response):
+def summarize_error(response):
     return response.status_code, response.json()["code"], response.json()["fields"]
 
 
@@ -43,7 +43,7 @@ def post_body(client, body, content_type):
 def test_invalid_field_is_named(client, spot, field, value):
     response = post_report(client, spot, **{field: value})
 
-    assert summarise_error(response) == (422, "invalid_request", [field])
+    assert summarize_error(response) == (422, "invalid_request", [field])
 
 
 @pytest.mark.parametrize(
@@ -55,26 +55,26 @@ def test_part_of_the_wrong_kind_is_named(client, spot, field, part):
 
     response = client.post("/reports", files=parts, headers={"X-Device-Hash": "device-1"})
 
-    assert summarise_error(response) == (422, "invalid_request", [field])
+    assert summarize_error(response) == (422, "invalid_request", [field])
 
 
 @pytest.mark.parametrize("headers", [{}, {"X-Device-Hash": ""}, {"X-Device-Hash": "a" * 129}])
 def test_invalid_device_hash_is_named(client, spot, headers):
     response = client.post("/reports", files=build_report_parts(spot), headers=headers)
 
-    assert summarise_error(response) == (422, "invalid_request", ["X-Device-Hash"])
+    assert summarize_error(response) == (422, "invalid_request", ["X-Device-Hash"])
 
 
 def test_unknown_spot_is_refused(client, spot):
     response = post_report(client, spot, spotId=uuid4())
 
-    assert summarise_error(response) == (404, "spot_not_found", ["spotId"])
+    assert summarize_error(response) == (404, "spot_not_found", ["spotId"])
 
 
 def test_hidden_spot_is_refused(client, session):
     response = post_report(client, create_spot(session, status=SpotStatus.REJECTED))
 
-    assert summarise_error(response) == (404, "spot_not_found", ["spotId"])
+    assert summarize_error(response) == (404, "spot_not_found", ["spotId"])
 
 
 def test_report_of_exactly_24_hours_is_accepted(client, spot):
@@ -85,13 +85,13 @@ def test_report_of_exactly_24_hours_is_accepted(client, spot):
 def test_report_older_than_24_hours_is_refused(client, spot, age_seconds):
     response = post_report(client, spot, ageSeconds=age_seconds)
 
-    assert summarise_error(response) == (422, "report_too_old", ["ageSeconds"])
+    assert summarize_error(response) == (422, "report_too_old", ["ageSeconds"])
 
 
 def test_rejected_photo_is_named_by_index(client, spot):
     response = post_report(client, spot, photos=[create_jpeg(), create_jpeg((1601, 10))])
 
-    assert summarise_error(response) == (422, "photo_rejected", ["photos"])
+    assert summarize_error(response) == (422, "photo_rejected", ["photos"])
     assert response.json()["message"] == "photos[1] must be at most 1600 px on each side"
 
 
@@ -101,7 +101,7 @@ def test_body_that_ends_within_the_note_is_refused(client, spot):
 
     response = post_body(client, body, request.headers["Content-Type"])
 
-    assert summarise_error(response) == (422, "invalid_request", ["body"])
+    assert summarize_error(response) == (422, "invalid_request", ["body"])
 
 
 def test_note_that_decodes_to_a_lone_surrogate_is_refused(client, spot):
@@ -110,7 +110,7 @@ def test_note_that_decodes_to_a_lone_surrogate_is_refused(client, spot):
 
     response = post_body(client, request.read(), content_type)
 
-    assert summarise_error(response) == (422, "invalid_request", ["note"])
+    assert summarize_error(response) == (422, "invalid_request", ["note"])
 
 
 @pytest.mark.parametrize(

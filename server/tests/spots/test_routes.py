@@ -8,7 +8,7 @@ def test_new_database_has_no_spots(client):
     assert client.get("/spots").json() == []
 
 
-def test_spot_is_serialised_in_camel_case(client, session):
+def test_spot_is_serialized_in_camel_case(client, session):
     create_spot(session, name_short="Sobreda", area=Area.SOUTH_BANK)
 
     [spot] = client.get("/spots").json()

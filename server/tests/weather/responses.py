@@ -12,7 +12,7 @@ NOON = datetime(2027, 7, 10, 12, tzinfo=UTC)
 NOW = datetime(2027, 7, 10, 12, 40, tzinfo=UTC)
 STATION_ID = 1200535
 
-RAMP_COLOURS = {0.1: "#00c6c6", 0.5: "#00a7aa", 2: "#009737", 6: "#01e90b", 20: "#ffe500"}
+RAMP_COLORS = {0.1: "#00c6c6", 0.5: "#00a7aa", 2: "#009737", 6: "#01e90b", 20: "#ffe500"}
 # Left, top, right and bottom of 40 x 40 pixels around central Lisbon, which is at (611, 1249).
 LISBON_BOX = (591, 1229, 631, 1269)
 
@@ -75,8 +75,8 @@ def build_radar_index(*clock_times):
 def draw_frame(*rectangles, background="#00000000"):
     """Each rectangle is a colour and a box."""
     frame = Image.new("RGBA", (1500, 2331), background)
-    for colour, box in rectangles:
-        frame.paste(colour, box)
+    for color, box in rectangles:
+        frame.paste(color, box)
     return frame
 
 

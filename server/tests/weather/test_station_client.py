@@ -59,7 +59,7 @@ def test_unsorted_hours_are_sorted():
     assert [reading.end_time for reading in readings] == [NOON - HOUR, NOON]
 
 
-def test_wind_is_read_in_metres_per_second():
+def test_wind_is_read_in_meters_per_second():
     [reading] = parse_readings(build_observations(intensidadeVento=10.0, intensidadeVentoKM=36.0))
 
     assert reading.wind_speed_m_s == 10.0
