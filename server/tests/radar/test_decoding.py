@@ -17,7 +17,7 @@ def extract_lisbon_rate(frame):
     return extract_rates(frame, PixelWindow(611, 1249, 612, 1250)).item()
 
 
-@pytest.mark.parametrize(("rate_mm_h", "colour"), RAMP_COLORS.items())
+@pytest.mark.parametrize(("rate_mm_h", "color"), RAMP_COLORS.items())
 def test_legend_color_has_its_rate(rate_mm_h, color):
     assert extract_lisbon_rate(draw_frame((color, LISBON_BOX))) == pytest.approx(rate_mm_h)
 
@@ -37,7 +37,7 @@ def test_coastline_is_excluded_from_the_median():
     assert extract_lisbon_rate(frame) == 6.0
 
 
-@pytest.mark.parametrize("colour", ["black", "#123456"])
+@pytest.mark.parametrize("color", ["black", "#123456"])
 def test_window_without_a_ramp_color_is_missing(color):
     assert np.isnan(extract_lisbon_rate(draw_frame((color, LISBON_BOX))))
 
