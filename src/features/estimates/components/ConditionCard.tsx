@@ -16,7 +16,7 @@ import { applyOpacity, colors, spacing } from '@/shared/theme/tokens';
 
 import { StateBadge } from './StateBadge';
 import type { Condition } from '../condition';
-import { findUpcomingSunset } from '../daylight';
+import { getSunset } from '../daylight';
 import { formatHeadline, formatOutlookDetail } from '../outlookText';
 
 type Props = { condition: Condition; position: Coordinate; children?: ReactNode };
@@ -30,10 +30,8 @@ export function ConditionCard({ condition, position, children }: Props) {
 
   const sentences = [formatOutlookDetail(condition, now, localizer)];
   if (state === 'dry' || outlook.kind === 'drying') {
-    const sunset = findUpcomingSunset(outlook.kind === 'drying' ? outlook.dryAt : now, position);
-    if (sunset !== null) {
-      sentences.push(t('estimates.sunset', { time: formatDayTime(sunset, now) }));
-    }
+    const sunset = getSunset(outlook.kind === 'drying' ? outlook.dryAt : now, position);
+    sentences.push(t('estimates.sunset', { time: formatDayTime(sunset, now) }));
   }
 
   return (
