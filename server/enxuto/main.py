@@ -22,6 +22,7 @@ from enxuto.radar import routes as radar_routes
 from enxuto.reports import admin_routes as report_admin_routes
 from enxuto.reports import routes as report_routes
 from enxuto.reports.schemas import MAX_REPORT_BODY_BYTES
+from enxuto.response_cache import ResponseCache
 from enxuto.settings import Settings, load_settings
 from enxuto.spots import routes as spot_routes
 from enxuto.suggestions import routes as suggestion_routes
@@ -62,6 +63,8 @@ def build_api() -> FastAPI:
         generate_unique_id_function=_get_operation_id,
         responses=describe_errors(InvalidRequestError),
     )
+    app.state.estimates_cache = ResponseCache()
+    app.state.spots_cache = ResponseCache()
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/reports": MAX_REPORT_BODY_BYTES})
     app.add_middleware(WriteRateLimitMiddleware)

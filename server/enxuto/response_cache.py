@@ -1,13 +1,14 @@
 """Compressed JSON responses with an ETag, cached in the process and validated on each request."""
 
+import asyncio
 import gzip
 import hashlib
 from collections.abc import Callable
 from http import HTTPStatus
-from threading import Lock
 from typing import Any
 
 from fastapi import Request, Response
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, func
 from sqlalchemy.orm import Session
 
@@ -41,28 +42,40 @@ class ResponseCache:
 
     def __init__(self) -> None:
         self._bodies_by_version: dict[str, JsonBody] = {}
-        self._rebuild_lock = Lock()
+        self._lock = asyncio.Lock()
+        self._latest_validation: asyncio.Task[JsonBody] | None = None
 
-    def load_body(
+    async def load_body(
+        self,
+        session_factory: SessionFactory,
+        load_version: Callable[[Session], str],
+        load_json: Callable[[Session], bytes],
+    ) -> JsonBody:
+        """Return the result of a validation that started after this call.
+
+        Concurrent calls share one validation, and each still sees every earlier commit.
+        """
+        earlier_validation = self._latest_validation
+        async with self._lock:
+            if self._latest_validation is None or self._latest_validation is earlier_validation:
+                self._latest_validation = asyncio.create_task(
+                    run_in_threadpool(self._validate_body, session_factory, load_version, load_json)
+                )
+            return await asyncio.shield(self._latest_validation)
+
+    def _validate_body(
         self,
         session_factory: SessionFactory,
         load_version: Callable[[Session], str],
         load_json: Callable[[Session], bytes],
     ) -> JsonBody:
         with session_factory() as session:
-            # Autocommit saves the BEGIN and ROLLBACK round trips.
-            session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
-            version = load_version(session)
-        if body := self._bodies_by_version.get(version):
-            return body
-
-        with self._rebuild_lock, session_factory() as session:
             # One snapshot, so the body is stored under the version that describes it.
             session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
             version = load_version(session)
-            if version not in self._bodies_by_version:
-                self._bodies_by_version = {version: JsonBody(load_json(session))}
-            return self._bodies_by_version[version]
+            body = self._bodies_by_version.get(version) or JsonBody(load_json(session))
+        self._bodies_by_version = {version: body}
+        return body
 
 
 def aggregate_version(

@@ -11,12 +11,12 @@ from enxuto.spots.schemas import SpotCreateRequest, SpotResponse, SpotUpdateRequ
 
 router = APIRouter(tags=["spots"])
 admin_router = create_admin_router()
-cache = ResponseCache()
 
 
 @router.get("/spots", response_model=list[SpotResponse])
-def list_spots(request: Request, session_factory: SessionFactoryDependency) -> Response:
-    body = cache.load_body(session_factory, load_spots_version, load_spots_json)
+async def list_spots(request: Request, session_factory: SessionFactoryDependency) -> Response:
+    cache: ResponseCache = request.app.state.spots_cache
+    body = await cache.load_body(session_factory, load_spots_version, load_spots_json)
     return body.create_response(request)
 
 
