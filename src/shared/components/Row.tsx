@@ -72,10 +72,11 @@ export function ButtonRow({ onPress, ...rowProps }: RowProps & { onPress: () => 
 }
 
 export function LinkRow({ url, ...rowProps }: RowProps & { url: string }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable role="link" onPress={() => void Linking.openURL(url)}>
       <Row {...rowProps}>
-        <Icon icon={ExternalLink} size={18} color={colors.secondaryText} />
+        {!isTextLarge && <Icon icon={ExternalLink} size={18} color={colors.secondaryText} />}
       </Row>
     </Touchable>
   );
