@@ -36,3 +36,8 @@ export function getLisbonHour(timestamp: number): number {
 export function getLisbonDayOffset(timestamp: number, now: number): number {
   return getWallClock(timestamp).dayIndex - getWallClock(now).dayIndex;
 }
+
+/** The start of the hour that is `hourOffset` hours after the hour of `now`. */
+export function getHourTime(now: number, hourOffset: number): number {
+  return (Math.floor(now / millisecondsInHour) + hourOffset) * millisecondsInHour;
+}

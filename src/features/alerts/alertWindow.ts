@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Estimate } from '@/core/api/types';
-import { getLisbonHour } from '@/core/time/lisbonTime';
+import { getHourTime, getLisbonHour } from '@/core/time/lisbonTime';
 
 const MIN_WINDOW_MS = 2 * millisecondsInHour;
 const QUIET_START_HOUR = 22;
@@ -16,7 +16,7 @@ function skipQuietHours(timestamp: number): number {
   if (hour >= QUIET_END_HOUR && hour < QUIET_START_HOUR) {
     return timestamp;
   }
-  return skipQuietHours((Math.floor(timestamp / millisecondsInHour) + 1) * millisecondsInHour);
+  return skipQuietHours(getHourTime(timestamp, 1));
 }
 
 /** The first time from `now`, outside the quiet hours, that two dry hours follow. */

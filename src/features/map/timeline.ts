@@ -1,7 +1,6 @@
-import { millisecondsInHour } from 'date-fns/constants';
-
 import type { Localizer } from '@/core/i18n/localizer';
 import type { Translator } from '@/core/i18n/translator';
+import { getHourTime } from '@/core/time/lisbonTime';
 import { getStateAtHour } from '@/features/estimates/condition';
 import type { SpotWithCondition } from '@/features/spots/hooks/useSpots';
 
@@ -11,11 +10,6 @@ export const MAX_HOUR_OFFSET = 12;
 type DryCount = { dryCount: number; isKnown: boolean };
 
 type TimelineHour = DryCount & { time: number };
-
-/** The start of the hour that is `hourOffset` hours after the hour of `now`. */
-export function getHourTime(now: number, hourOffset: number): number {
-  return (Math.floor(now / millisecondsInHour) + hourOffset) * millisecondsInHour;
-}
 
 function countDrySpots(spots: SpotWithCondition[], hourOffset: number): DryCount {
   const states = spots.map((spot) => getStateAtHour(spot.condition, hourOffset));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
+import { getHourTime } from '@/core/time/lisbonTime';
 import { useNow } from '@/core/time/useNow';
 import { ChartLabel } from '@/features/estimates/components/ChartLabel';
 import type { SpotWithCondition } from '@/features/spots/hooks/useSpots';
@@ -15,7 +16,6 @@ import {
   createTimeline,
   formatDryCount,
   formatTimelineSummary,
-  getHourTime,
   MAX_HOUR_OFFSET,
 } from '../timeline';
 
