@@ -1,4 +1,5 @@
 import { type Calendar, getCalendars, getLocales, type Locale } from 'expo-localization';
+import { shallow } from 'zustand/shallow';
 
 import { useSettingsStore } from '@/core/storage/stores/settingsStore';
 import { isRightToLeftLanguage, type Language, locales } from '@/shared/locales';
@@ -46,9 +47,20 @@ export function resolveLocalizerOptions(
   };
 }
 
-/** The localizer for code outside React, such as background tasks. Components use `useLocalizer`. */
+let latest: { options: LocalizerOptions; localizer: Localizer } | undefined;
+
+/**
+ * The localizer for code outside React, such as background tasks. Components use `useLocalizer`.
+ * It is the same object until an option changes, so caches that are keyed by it stay valid.
+ */
 export function getCurrentLocalizer(): Localizer {
-  return createLocalizer(
-    resolveLocalizerOptions(useSettingsStore.getState(), getLocales(), getCalendars()),
+  const options = resolveLocalizerOptions(
+    useSettingsStore.getState(),
+    getLocales(),
+    getCalendars(),
   );
+  if (!latest || !shallow(latest.options, options)) {
+    latest = { options, localizer: createLocalizer(options) };
+  }
+  return latest.localizer;
 }

@@ -6,17 +6,20 @@ import { useFavouritesStore } from '@/core/storage/stores/favouritesStore';
 import { useHiddenReportsStore } from '@/core/storage/stores/hiddenReportsStore';
 import { useWidgetStore } from '@/core/storage/stores/widgetStore';
 import { refreshAlerts } from '@/features/alerts/alertScheduling';
+import { memoizeFunction } from '@/shared/memoize';
 
 import { WidgetConfigurationScreen } from './components/WidgetConfigurationScreen';
 import { buildLabelTable } from './labels';
 import { getScriptOptions } from './layout/drawWidget';
 import { deleteWidget, updateWidget } from './updateWidget';
 
+const getLabelTable = memoizeFunction(buildLabelTable);
+
 function buildSharedSettings(): SharedWidgetSettings {
   const localizer = getCurrentLocalizer();
   return {
     apiUrl: API_URL,
-    labels: buildLabelTable(localizer),
+    labels: getLabelTable(localizer),
     favouriteSpotIds: useFavouritesStore.getState().spotIds,
     hiddenReportIds: useHiddenReportsStore.getState().reportIds,
     pinnedSpotId: useWidgetStore.getState().pinnedSpotId,
