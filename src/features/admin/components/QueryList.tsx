@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalizer } from '@/core/i18n/useLocalizer';
@@ -73,7 +73,7 @@ export function QueryList<Item>({
       ListEmptyComponent={renderEmptyList()}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.list, { paddingBottom: insets.bottom }]}
     />
